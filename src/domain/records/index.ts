@@ -1,0 +1,14 @@
+export * from "./entry";
+export * from "./registry";
+export * from "./stamps";
+export type { Alarm } from "./types/alarm";
+export type { Attachment } from "./types/attachment";
+export type { Board } from "./types/board";
+export type { Drawing } from "./types/drawing";
+export type { Connector, Frame } from "./types/frame";
+export type { LinkCard } from "./types/linkCard";
+export type { Note } from "./types/note";
+export type { LocationReminder, SavedPlace } from "./types/place";
+export type { Setting } from "./types/setting";
+export type { NoteTag, Tag } from "./types/tag";
+export type { NoteVersion } from "./types/version";

@@ -1,0 +1,28 @@
+import * as v from "valibot";
+
+import { declareRecord, id, instant, wholeBetween, type Declared } from "../declare";
+
+export const REPEATS = ["none", "daily", "weekly", "monthly", "yearly"] as const;
+
+export const alarms = declareRecord(
+  {
+    schedule: {
+      noteId: id,
+      /** Wall-clock date and time, "2027-01-31T09:00", wherever the device is. Nothing rings before it. */
+      start: v.pipe(v.string(), v.isoDateTime()),
+      repeat: v.picklist(REPEATS),
+      every: wholeBetween(1, 999),
+      /** 0 is Sunday. */
+      weekdays: v.array(wholeBetween(0, 6)),
+      /** The last day that may ring. */
+      end: v.nullable(v.pipe(v.string(), v.isoDate())),
+      inCalendar: v.boolean(),
+      createdAt: instant,
+    },
+    /** The user's wish. Whether it can ring is worked out on each device. */
+    wish: { active: v.boolean() },
+  },
+  { parent: "noteId", copied: () => ({ active: false, inCalendar: false }) }
+);
+
+export type Alarm = Declared<typeof alarms>;
