@@ -1,0 +1,1 @@
+export { askOtherTabToLeave, holdLibrary } from "./tabLock";
