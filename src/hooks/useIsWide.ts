@@ -1,0 +1,5 @@
+import { useWindowDimensions } from "react-native";
+
+import { SIZE } from "@/constants/theme";
+
+export const useIsWide = (): boolean => useWindowDimensions().width >= SIZE.wide;

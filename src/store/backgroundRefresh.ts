@@ -1,0 +1,11 @@
+import type { AppThunk } from "./root";
+
+/** In order: what other devices changed comes in before the reminders are brought up to date. */
+const STEPS: (() => AppThunk<Promise<unknown>>)[] = [];
+
+/** What a closed phone does when the system wakes the app. A step that fails does not hold up the next. */
+export const refreshInBackground = (): AppThunk<Promise<boolean>> => async (dispatch) => {
+  let succeeded = true;
+  for (const step of STEPS) await dispatch(step()).catch(() => (succeeded = false));
+  return succeeded;
+};

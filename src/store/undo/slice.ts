@@ -1,0 +1,57 @@
+import { createSlice, type Draft, type PayloadAction } from "@reduxjs/toolkit";
+
+import { LIMITS } from "@/domain/limits";
+import type { Change } from "@/domain/records";
+
+/** The editor has a timeline for the note that is open. Everything outside it shares the other. */
+export type TimelineName = "editor" | "library";
+export type Direction = "undo" | "redo";
+
+export interface Step {
+  id: string;
+  /** Null for typing, which the editor's own history takes back. */
+  changes: readonly Change[] | null;
+}
+
+type Timeline = Record<Direction, Step[]>;
+
+interface UndoState extends Record<TimelineName, Timeline> {
+  /** Where new steps go. */
+  active: TimelineName;
+}
+
+const initialState: UndoState = { active: "library", editor: { undo: [], redo: [] }, library: { undo: [], redo: [] } };
+
+function push(steps: Draft<Step>[], step: Step): void {
+  steps.push(Object.freeze(step) as Draft<Step>);
+  if (steps.length > LIMITS.undoSteps) steps.shift();
+}
+
+export const undoSlice = createSlice({
+  name: "undo",
+  initialState,
+  reducers: {
+    /** The editor opened or closed. Its timeline starts empty each time. */
+    timelineEntered(state, { payload }: PayloadAction<TimelineName>) {
+      state.active = payload;
+      state.editor = { undo: [], redo: [] };
+    },
+    stepRecorded(state, { payload }: PayloadAction<{ timeline: TimelineName; step: Step }>) {
+      push(state[payload.timeline].undo, payload.step);
+      state[payload.timeline].redo = [];
+    },
+    /** A step was undone or redone. `reverse` is the step that takes that back, if anything changed. */
+    stepTaken(state, { payload }: PayloadAction<{ timeline: TimelineName; direction: Direction; id: string; reverse?: Step }>) {
+      const timeline = state[payload.timeline];
+      timeline[payload.direction] = timeline[payload.direction].filter(({ id }) => id !== payload.id);
+      if (payload.reverse) push(timeline[payload.direction === "undo" ? "redo" : "undo"], payload.reverse);
+    },
+  },
+  selectors: {
+    selectNextStep: (state, timeline: TimelineName, direction: Direction): Step | undefined =>
+      state[timeline][direction].at(-1),
+  },
+});
+
+export const { timelineEntered, stepRecorded, stepTaken } = undoSlice.actions;
+export const { selectNextStep } = undoSlice.selectors;

@@ -1,0 +1,10 @@
+import type { Watcher } from "./root";
+import { watchTrash } from "./trash/watch";
+
+const WATCHERS: Watcher[] = [watchTrash];
+
+/** Starts all that goes on while the app is open. */
+export const watchEverything: Watcher = (dispatch) => {
+  const stops = WATCHERS.map((watcher) => dispatch(watcher));
+  return () => stops.forEach((stop) => stop());
+};
