@@ -1,0 +1,79 @@
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { PlusIcon, Squares2X2Icon } from "react-native-heroicons/outline";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { SPACE } from "@/constants/theme";
+import type { Board } from "@/domain/records";
+import { useAction, useAppDispatch, useAppSelector } from "@/hooks/store";
+import { t } from "@/libs/i18n";
+import { createBoard, moveBoard } from "@/store/boards/actions";
+import { selectBoards, selectCurrentBoard } from "@/store/boards/selectors";
+import { openBoard } from "@/store/openBoard/load";
+
+import { goToCanvas } from "../navigation/goBack";
+import { Button } from "../ui/Button";
+import { EmptyState } from "../ui/EmptyState";
+import { NameDialog } from "../ui/NameDialog";
+import { PLUS_CLEARANCE, PlusButton } from "../ui/PlusButton";
+import { SortableList } from "../ui/SortableList";
+import { BoardMenu } from "./BoardMenu";
+import { BoardRow } from "./BoardRow";
+
+/** Beside the canvas, the "+" belongs to notes, and a new board is the list's last row. */
+export function BoardList({ besideCanvas = false }: { besideCanvas?: boolean }): ReactElement {
+  const boards = useAppSelector(selectBoards);
+  const current = useAppSelector(selectCurrentBoard);
+  const dispatch = useAppDispatch();
+  const act = useAction();
+  const insets = useSafeAreaInsets();
+  const [creating, setCreating] = useState(false);
+  const [menuFor, setMenuFor] = useState<Board>();
+
+  const showCanvas = (): void => (besideCanvas ? undefined : goToCanvas());
+
+  return (
+    <>
+      <SortableList
+        items={boards}
+        onMove={(board, index) => act(moveBoard(board.id, index))}
+        renderRow={(board, isDragging) => (
+          <View style={styles.cell}>
+            <BoardRow
+              board={board}
+              current={board === current}
+              onOpen={() => isDragging() || void act(openBoard(board.id)).then(showCanvas)}
+              onMenu={() => isDragging() || setMenuFor(board)}
+            />
+          </View>
+        )}
+        contentContainerStyle={[styles.list, { paddingBottom: insets.bottom + PLUS_CLEARANCE }]}
+        ListEmptyComponent={
+          <EmptyState icon={Squares2X2Icon} title={t("boards.empty.title")} message={t("boards.empty.message")} />
+        }
+        ListFooterComponent={
+          <View style={styles.footer}>
+            {besideCanvas && <Button kind="quiet" icon={PlusIcon} label={t("boards.new")} onPress={() => setCreating(true)} />}
+          </View>
+        }
+      />
+      {!besideCanvas && <PlusButton label={t("boards.new")} onPress={() => setCreating(true)} />}
+      {creating && (
+        <NameDialog
+          title={t("boards.new")}
+          label={t("boards.name")}
+          submitLabel={t("boards.create")}
+          onSubmit={(name) => dispatch(createBoard(name)).then(showCanvas)}
+          onClose={() => setCreating(false)}
+        />
+      )}
+      {menuFor && <BoardMenu board={menuFor} onClose={() => setMenuFor(undefined)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1, paddingHorizontal: SPACE.lg },
+  cell: { paddingBottom: SPACE.md },
+  footer: { gap: SPACE.md },
+});

@@ -1,0 +1,51 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { BellIcon, MapPinIcon } from "react-native-heroicons/outline";
+
+import { NOTE_COLORS } from "@/constants/noteColors";
+import { RADIUS, SPACE } from "@/constants/theme";
+import { usePalette } from "@/hooks/usePalette";
+import { t } from "@/libs/i18n";
+
+import { Pill } from "../ui/Pill";
+import { PinBadge } from "../ui/PinBadge";
+import { Text } from "../ui/Text";
+
+/** The picture on the first screen: three notes that show what the app is for. */
+export function WelcomeNotes(): ReactElement {
+  const { shadow } = usePalette();
+  const note = (name: "alarm" | "place" | "idea", mark: ReactElement): ReactElement => (
+    <View style={[styles.note, styles[name], { boxShadow: shadow }]}>
+      <Text variant="cardTitle" tone="ink" allowFontScaling={false}>
+        {t(`boards.welcome.${name}.title`)}
+      </Text>
+      <Text variant="small" tone="ink" allowFontScaling={false}>
+        {t(`boards.welcome.${name}.text`)}
+      </Text>
+      {mark}
+    </View>
+  );
+
+  return (
+    <View aria-hidden style={styles.picture}>
+      {note("alarm", <Pill icon={BellIcon} label={t("boards.welcome.alarm.when")} />)}
+      {note("place", <Pill icon={MapPinIcon} label={t("boards.welcome.place.where")} />)}
+      {note("idea", <PinBadge />)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { width: 288, height: 236 },
+  note: {
+    position: "absolute",
+    width: 144,
+    padding: SPACE.md,
+    gap: SPACE.xs,
+    borderRadius: RADIUS.card,
+    alignItems: "flex-start",
+  },
+  alarm: { left: -4, top: 8, backgroundColor: NOTE_COLORS.sky, transform: [{ rotate: "-6deg" }] },
+  place: { right: -4, top: 44, backgroundColor: NOTE_COLORS.mint, transform: [{ rotate: "5deg" }] },
+  idea: { left: 48, top: 146, width: 160, backgroundColor: NOTE_COLORS.butter },
+});

@@ -1,0 +1,67 @@
+import type { ReactElement, ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { ChevronLeftIcon } from "react-native-heroicons/outline";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { SafeAreaView } from "react-native-safe-area-context";
+
+import { SIZE, SPACE } from "@/constants/theme";
+import { t } from "@/libs/i18n";
+
+import { IconButton } from "../ui/IconButton";
+import { Text } from "../ui/Text";
+import { goBack } from "./goBack";
+import { Ground } from "./Ground";
+
+interface Props {
+  /** Words, or something that takes their place, like a search field. */
+  title: string | ReactElement;
+  /** A control at the end of the header. */
+  action?: ReactNode;
+  /** Off for a screen that brings its own list. */
+  scroll?: boolean;
+  children: ReactNode;
+}
+
+/** A screen with Back and a title, as one column that stays clear of the system's bars and the keyboard. */
+export function Screen({ title, action, scroll = true, children }: Props): ReactElement {
+  const back = <IconButton icon={ChevronLeftIcon} label={t("common.back")} onPress={goBack} />;
+  return (
+    <Ground>
+      <SafeAreaView style={styles.column}>
+        {typeof title === "string" ? (
+          <View style={styles.header}>
+            <View style={styles.side}>{back}</View>
+            <Text role="heading" variant="strong" style={styles.title}>
+              {title}
+            </Text>
+            <View style={[styles.side, styles.end]}>{action}</View>
+          </View>
+        ) : (
+          <View style={styles.header}>
+            {back}
+            {title}
+          </View>
+        )}
+        <KeyboardAvoidingView behavior="padding" style={styles.body}>
+          {scroll ? (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+        </KeyboardAvoidingView>
+      </SafeAreaView>
+    </Ground>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1, width: "100%", maxWidth: SIZE.column, alignSelf: "center" },
+  header: { minHeight: 60, padding: SPACE.sm, flexDirection: "row", alignItems: "center" },
+  side: { flexGrow: 1, flexBasis: 72, alignItems: "flex-start" },
+  end: { alignItems: "flex-end" },
+  title: { flexShrink: 1, textAlign: "center" },
+  body: { flex: 1 },
+  content: { flexGrow: 1, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.xl, gap: SPACE.lg },
+});

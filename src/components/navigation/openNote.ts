@@ -1,0 +1,12 @@
+import { router } from "expo-router";
+
+import { revealNote } from "@/store/openBoard/reveal";
+import type { AppThunk } from "@/store/root";
+
+/** Opens a note from a list or a reminder, with the canvas left on its card. The note's route asks for the lock. */
+export const openNote =
+  (noteId: string): AppThunk =>
+  async (dispatch) => {
+    await dispatch(revealNote(noteId));
+    router.navigate(`/note/${noteId}`);
+  };

@@ -1,0 +1,33 @@
+import type { ReactElement } from "react";
+import { StyleSheet, Text, View } from "react-native";
+
+import { ON_NOTE } from "@/constants/noteColors";
+import { RADIUS, SPACE, TYPE } from "@/constants/theme";
+
+import { Icon, type Glyph } from "./icons";
+
+/** A small label on a card: its tag, next alarm, place or board. */
+export function Pill({ label, icon }: { label: string; icon?: Glyph }): ReactElement {
+  return (
+    <View style={styles.pill}>
+      {icon && <Icon glyph={icon} size={13} color={ON_NOTE.ink} />}
+      <Text numberOfLines={1} style={styles.label}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    minHeight: 22,
+    maxWidth: "100%",
+    paddingHorizontal: 7,
+    borderRadius: RADIUS.small,
+    backgroundColor: ON_NOTE.chip,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.xs,
+  },
+  label: { ...TYPE.tiny, color: ON_NOTE.ink, flexShrink: 1 },
+});

@@ -1,0 +1,72 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { ChevronRightIcon } from "react-native-heroicons/outline";
+
+import { SPACE } from "@/constants/theme";
+import { usePalette } from "@/hooks/usePalette";
+
+import { Icon, type Glyph } from "./icons";
+import { Text } from "./Text";
+import { Touchable, type TouchableProps } from "./Touchable";
+
+export interface RowProps extends Omit<TouchableProps, "children"> {
+  label: string;
+  icon?: Glyph;
+  /** A line under the label. */
+  detail?: string;
+  /** The current choice, at the row's end. */
+  value?: string;
+  trailing?: ReactNode;
+  /** Shows that the row leads somewhere. */
+  chevron?: boolean;
+  danger?: boolean;
+}
+
+/** A line of a settings group or a menu. Without `onPress` it only tells. */
+export function Row({
+  label,
+  icon,
+  detail,
+  value,
+  trailing,
+  chevron = false,
+  danger = false,
+  ...props
+}: RowProps): ReactElement {
+  const palette = usePalette();
+  const content = (
+    <>
+      {icon && <Icon glyph={icon} color={danger ? palette.danger : undefined} />}
+      <View style={styles.words}>
+        <Text variant="row" tone={danger ? "danger" : "text"}>
+          {label}
+        </Text>
+        {detail !== undefined && (
+          <Text variant="detail" tone="muted">
+            {detail}
+          </Text>
+        )}
+      </View>
+      {value !== undefined && (
+        <Text variant="detail" tone="muted" style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing}
+      {chevron && <Icon glyph={ChevronRightIcon} size={16} color={palette.muted} />}
+    </>
+  );
+
+  if (!props.onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable {...props} style={[styles.row, props.style]}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 48, paddingVertical: SPACE.sm, flexDirection: "row", alignItems: "center", gap: SPACE.md },
+  words: { flex: 1 },
+  value: { maxWidth: "45%", textAlign: "right" },
+});
