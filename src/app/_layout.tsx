@@ -5,6 +5,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { RecoveryScreen } from "@/components/feedback/Interruption";
 import { NoticeBar } from "@/components/feedback/NoticeBar";
+import { LockHost } from "@/components/lock/LockHost";
 import { AppProvider } from "@/providers/AppProvider";
 import { ThemeProvider } from "@/providers/ThemeProvider";
 
@@ -33,6 +34,7 @@ export default function RootLayout(): ReactElement {
             ))}
           </Stack>
           <NoticeBar />
+          <LockHost />
         </AppProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>

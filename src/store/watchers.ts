@@ -1,7 +1,8 @@
+import { watchLock } from "./lock/gate";
 import type { Watcher } from "./root";
 import { watchTrash } from "./trash/watch";
 
-const WATCHERS: Watcher[] = [watchTrash];
+const WATCHERS: Watcher[] = [watchLock, watchTrash];
 
 /** Starts all that goes on while the app is open. */
 export const watchEverything: Watcher = (dispatch) => {

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { PasscodeRow } from "@/components/lock/PasscodeRow";
 import { Screen } from "@/components/navigation/Screen";
 import { DefaultColorRow } from "@/components/settings/DefaultColorRow";
 import { ThemeRow } from "@/components/settings/ThemeRow";
@@ -12,6 +13,7 @@ export default function SettingsRoute(): ReactElement {
       <Group title={t("settings.groups.notes")}>
         <DefaultColorRow />
         <ThemeRow />
+        <PasscodeRow />
       </Group>
     </Screen>
   );

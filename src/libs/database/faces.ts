@@ -5,7 +5,9 @@ import type { NoteBundle } from "@/domain/notes/bundle";
 import { faceOf, PLAIN_FACE_FIELDS, type NoteFace } from "@/domain/notes/face";
 import type { Note } from "@/domain/records";
 
+import type { Reader } from "./reader";
 import { runOver } from "./rows";
+import { selectJson } from "./sql";
 import type { Transaction } from "./transaction";
 
 /** The bytes of a note's files, and its counts of alarms, voice memos and other attachments. */
@@ -46,4 +48,9 @@ export async function patchFaces(tx: Transaction, notes: readonly Note[]): Promi
 
 export function removeFaces(tx: Transaction, noteIds: readonly string[]): Promise<void> {
   return runOver(tx, "DELETE FROM faces WHERE id IN (SELECT value FROM json_each(?))", noteIds);
+}
+
+/** Every locked note, those in the Trash included. */
+export function lockedNoteIds(reader: Reader): Promise<string[]> {
+  return selectJson(reader, "SELECT json_quote(id) AS json FROM faces WHERE face ->> 'locked'");
 }

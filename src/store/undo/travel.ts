@@ -1,11 +1,12 @@
 import { uniqBy } from "es-toolkit/array";
 
-import { keyOf, type Change } from "@/domain/records";
+import { changesOf, keyOf, type Change } from "@/domain/records";
 import { needsOf, revert } from "@/domain/records/revert";
 import type { Transaction } from "@/libs/database";
 import { t } from "@/libs/i18n";
 
 import { noticeShown } from "../feedback/slice";
+import { passLockGateFor } from "../lock/gate";
 import type { AppThunk } from "../root";
 import { selectNextStep, stepTaken, type Direction, type Step, type TimelineName } from "./slice";
 
@@ -26,6 +27,7 @@ async function takeBack(tx: Transaction, changes: readonly Change[]): Promise<bo
 /** Steps under way. A second press while the first is being stored goes on to the step before it. */
 const underWay = new WeakMap<Step, Promise<unknown>>();
 
+/** Gives false for a step with nothing left of it, which is passed over. */
 const takeStep =
   (timeline: TimelineName, direction: Direction, step: Step): AppThunk<Promise<boolean>> =>
   async (dispatch, _getState, { library }) => {
@@ -34,6 +36,9 @@ const takeStep =
       dispatch(stepTaken({ timeline, direction, id, reverse: step }));
       return true;
     }
+    const unlocks = changesOf("notes", changes).filter(({ before, after }) => before && !before.locked && after?.locked);
+    if (!(await dispatch(passLockGateFor(unlocks.map((change) => change.id))))) return true;
+
     const commit = await library.write("undo", (tx) => takeBack(tx, changes));
     const done = commit.changes.length > 0;
     dispatch(stepTaken({ timeline, direction, id, reverse: done ? { id, changes: commit.changes } : undefined }));

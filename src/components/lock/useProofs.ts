@@ -1,0 +1,18 @@
+import { useEffect, useState } from "react";
+
+import { hasBiometrics, hasDeviceLock } from "@/libs/biometrics";
+
+/** The ways besides the passcode in which the owner can show who they are. */
+export interface Proofs {
+  biometrics: boolean;
+  deviceLock: boolean;
+  account: boolean;
+}
+
+/** Undefined until the device has answered. */
+export function useProofs(): Proofs | undefined {
+  const account = false;
+  const [device, setDevice] = useState<[boolean, boolean]>();
+  useEffect(() => void Promise.all([hasBiometrics(), hasDeviceLock()]).then(setDevice), []);
+  return device && { biometrics: device[0], deviceLock: device[1], account };
+}
