@@ -1,0 +1,12 @@
+import { readWhole, type LocalFile } from "./file";
+
+export const fileFromBlob = (blob: Blob, name: string): LocalFile => ({
+  name,
+  mime: blob.type,
+  size: blob.size,
+  source: blob,
+  read: async (start, end) => new Uint8Array(await blob.slice(start, end).arrayBuffer()),
+});
+
+export const blobOf = async (file: LocalFile): Promise<Blob> =>
+  new Blob([file.source instanceof Blob ? file.source : await readWhole(file)], { type: file.mime });

@@ -1,0 +1,39 @@
+export type Bytes = Uint8Array<ArrayBuffer>;
+
+/** A file of any size, on any platform. Nothing is loaded until a range of it is read. */
+export interface LocalFile {
+  readonly name: string;
+  /** Empty when it is not known. */
+  readonly mime: string;
+  readonly size: number;
+  /** What the platform's own calls take: a Blob in a browser, an address on a phone. */
+  readonly source?: Blob | string;
+  /** Gives fewer bytes than were asked for only at the end of the file. */
+  read(start: number, end: number): Promise<Bytes>;
+}
+
+/** Supplies a file's content, piece by piece. If it rejects, nothing is left of the file. */
+export type Fill = (write: (bytes: Bytes) => Promise<void>) => Promise<unknown>;
+
+/** A flat folder of the app's own. A file appears in it whole or not at all. */
+export interface Folder {
+  write(name: string, fill: Fill): Promise<LocalFile>;
+  open(name: string): Promise<LocalFile | null>;
+  remove(name: string): Promise<void>;
+  list(): Promise<string[]>;
+}
+
+export const CHUNK_BYTES = 2 ** 20;
+
+export async function eachChunk(file: LocalFile, take: (bytes: Bytes) => Promise<unknown>): Promise<void> {
+  for (let start = 0; start < file.size; start += CHUNK_BYTES) await take(await file.read(start, start + CHUNK_BYTES));
+}
+
+export const readWhole = (file: LocalFile): Promise<Bytes> => file.read(0, file.size);
+
+export const fileFromBytes = (bytes: Uint8Array, name = "", mime = ""): LocalFile => ({
+  name,
+  mime,
+  size: bytes.length,
+  read: async (start, end) => new Uint8Array(bytes.subarray(start, end)),
+});

@@ -1,0 +1,21 @@
+import { safeFileName } from "@/domain/attachments/fileName";
+
+import { throwFileFault } from "./faults";
+import type { Fill, LocalFile } from "./file";
+import { openFolder } from "./folder";
+
+const folder = openFolder("cache", "temporary");
+const inUse = new Set<string>();
+
+/** Streams to a file that lasts until the next launch, or until another takes its name. */
+export async function writeTemporaryFile(name: string, mime: string, fill: Fill): Promise<LocalFile> {
+  const safeName = safeFileName(name);
+  inUse.add(safeName);
+  return { ...(await folder.write(safeName, fill).catch(throwFileFault)), mime };
+}
+
+export const removeTemporaryFile = (file: LocalFile): Promise<void> => folder.remove(file.name);
+
+export async function removeOldTemporaryFiles(): Promise<void> {
+  for (const name of await folder.list()) if (!inUse.has(name)) await folder.remove(name);
+}
