@@ -1,5 +1,11 @@
 import { deviceAdapters } from "@/libs/adapters/device";
 import type { Adapters } from "@/libs/adapters/types";
 
+import { EMULATED_CLOUD } from "./cloud";
+import { localBilling } from "./localBilling";
+
 /** Takes the place of the release's choice when CORKBELL_ADAPTERS names this file. */
-export const pickAdapters = (): Adapters => ({ ...deviceAdapters() });
+export function pickAdapters(): Adapters {
+  const device = deviceAdapters();
+  return { ...device, cloud: EMULATED_CLOUD, billing: localBilling(device) };
+}

@@ -1,5 +1,6 @@
 import { startApp } from "@/store/startApp";
 
+import { memoryMedia } from "../fakes/memoryMedia";
 import { openSql, randomId, saveRecords } from "./library";
 
 /** Android cannot read a larger value back from its key-value store. */
@@ -30,6 +31,9 @@ export async function testApp({ now = Date.UTC(2027, 0, 7, 12), records, ...over
     newId: randomId,
     openDatabase: async () => sql,
     keyValues: memoryKeyValues(),
+    media: memoryMedia(),
+    cloud: null,
+    billing: null,
     ...overrides,
   };
 

@@ -4,6 +4,8 @@ import { openDatabaseAsync } from "expo-sqlite";
 import { customRandom } from "nanoid";
 
 import { connect } from "../database";
+import { releaseCloud } from "../firebase/settings";
+import { deviceMedia } from "../media/deviceMedia";
 import type { Adapters } from "./types";
 
 const ID_ALPHABET = "0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz";
@@ -14,5 +16,8 @@ export function deviceAdapters(): Adapters {
     newId: customRandom(ID_ALPHABET, 16, (size) => getRandomValues(new Uint8Array(size))),
     openDatabase: () => connect(openDatabaseAsync("corkbell.db")),
     keyValues: AsyncStorage,
+    media: deviceMedia(),
+    cloud: releaseCloud(),
+    billing: null,
   };
 }
