@@ -1,6 +1,10 @@
 import { pick } from "es-toolkit/object";
 
+import { TYPE } from "@/constants/theme";
+
 import { parseBody } from "../body/document";
+import { layOutCard } from "../canvas/cardLayout";
+import { clamp } from "../canvas/geometry";
 import type { Alarm, Attachment, LinkCard, LocationReminder, Note } from "../records";
 import { visibleNote, type NoteBundle } from "./bundle";
 import { previewLines, type PreviewLine } from "./preview";
@@ -14,13 +18,17 @@ const SHOWN_FIELDS = [
   "title",
   "width",
   "height",
+  "autoHeight",
   "bgType",
   "bgValue",
   "locked",
   "updatedAt",
 ] as const;
 
-/** All that a card, a list row or a notification shows of a note. Pictures and drawings are loaded by their ids. */
+/**
+ * All that a card, a list row or a notification shows of a note. Pictures and drawings are loaded by their ids.
+ * `height` is the height as drawn, also where the card fits its content.
+ */
 export interface NoteFace extends Pick<Note, (typeof SHOWN_FIELDS)[number]> {
   lines: PreviewLine[];
   tagIds: string[];
@@ -31,11 +39,17 @@ export interface NoteFace extends Pick<Note, (typeof SHOWN_FIELDS)[number]> {
   link: LinkCard | null;
 }
 
+/** A card that was made larger has room for more of its note. */
+function roomOn({ width, height, autoHeight }: Note): { lines: number; characters: number } {
+  const lines = autoHeight ? 12 : clamp(Math.ceil(height / TYPE.small.lineHeight), 12, 120);
+  return { lines, characters: clamp(Math.ceil((lines * width) / 6), 400, 6000) };
+}
+
 export function faceOf(bundle: NoteBundle): NoteFace {
   const { note, noteTags, alarms, locationReminders, attachments, drawings, linkCards } = visibleNote(bundle);
-  return {
+  const face = {
     ...pick(note, SHOWN_FIELDS),
-    lines: previewLines(parseBody(note.body), { lines: 12, characters: 400 }),
+    lines: previewLines(parseBody(note.body), roomOn(note)),
     tagIds: noteTags.map(({ tagId }) => tagId),
     alarms,
     places: locationReminders,
@@ -43,4 +57,5 @@ export function faceOf(bundle: NoteBundle): NoteFace {
     drawingIds: drawings.map(({ id }) => id),
     link: linkCards[0] ?? null,
   };
+  return note.autoHeight ? { ...face, height: layOutCard(face).height } : face;
 }

@@ -1,14 +1,12 @@
 import type { BodyNode } from "../body/document";
+import type { FontKind, Run } from "../canvas/textWidth";
 import { firstCharacters } from "../names";
 
-export interface PreviewSpan {
-  text: string;
-  bold?: true;
+export interface PreviewSpan extends Run {
   italic?: true;
   strike?: true;
   underline?: true;
   color?: string;
-  font?: string;
 }
 
 /** One paragraph or list item of a card. */
@@ -22,13 +20,21 @@ export interface PreviewLine {
   task?: { index: number; checked: boolean };
 }
 
+/** A pasted font may be missing from the device, so a card shows its kind. Any other is shown in the app's own. */
+function kindOfFont(family: string): FontKind | undefined {
+  if (/mono|courier|consolas|menlo/i.test(family)) return "mono";
+  if (/cursive|script|hand|comic|caveat/i.test(family)) return "hand";
+  return /serif|georgia|times|garamond|cambria/i.test(family) && !/sans/i.test(family) ? "serif" : undefined;
+}
+
 function spanOf(node: BodyNode, text: string): PreviewSpan {
   const span: PreviewSpan = { text };
   for (const { type, attrs } of node.marks ?? []) {
     if (type === "bold" || type === "italic" || type === "strike" || type === "underline") span[type] = true;
     if (type === "link") span.underline = true;
     if (typeof attrs?.color === "string") span.color = attrs.color;
-    if (typeof attrs?.fontFamily === "string") span.font = attrs.fontFamily;
+    const font = typeof attrs?.fontFamily === "string" && kindOfFont(attrs.fontFamily);
+    if (font) span.font = font;
   }
   return span;
 }

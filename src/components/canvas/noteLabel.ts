@@ -1,0 +1,11 @@
+import { firstCharacters } from "@/domain/names";
+import type { NoteFace } from "@/domain/notes/face";
+import { previewText } from "@/domain/notes/preview";
+import { t, titleOf } from "@/libs/i18n";
+
+/** What a screen reader says of a note: its title first, or its first words where it has none. */
+export function noteLabel(face: NoteFace): string {
+  const words = firstCharacters(previewText(face.lines), 140);
+  const opening = face.title.trim() || !words ? [titleOf(face), words] : [words];
+  return [...opening, face.pinned && t("common.pinned"), face.locked && t("common.locked")].filter(Boolean).join(", ");
+}
