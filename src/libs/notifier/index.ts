@@ -1,0 +1,2 @@
+export { deviceNotifier } from "./notifier";
+export type { Answer, Message, Notifier, NotifierPermission, Ring, ScheduledMessage } from "./types";
