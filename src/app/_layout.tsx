@@ -12,7 +12,7 @@ import { ThemeProvider } from "@/providers/ThemeProvider";
 /** Whatever a link opens, the canvas lies under it. */
 export const unstable_settings = { anchor: "index" };
 
-const RAIL_ROUTES = ["boards", "trash"];
+const RAIL_ROUTES = ["boards", "favourites", "tags", "places", "trash"];
 
 export function ErrorBoundary(): ReactElement {
   return (

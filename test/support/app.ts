@@ -1,5 +1,6 @@
 import { startApp } from "@/store/startApp";
 
+import { localNotifier } from "../../dev/notifier";
 import { memoryMedia } from "../fakes/memoryMedia";
 import { openSql, randomId, saveRecords } from "./library";
 
@@ -32,6 +33,7 @@ export async function testApp({ now = Date.UTC(2027, 0, 7, 12), records, ...over
     openDatabase: async () => sql,
     keyValues: memoryKeyValues(),
     media: memoryMedia(),
+    notifier: localNotifier(() => clock.now),
     cloud: null,
     billing: null,
     ...overrides,

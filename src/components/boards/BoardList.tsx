@@ -12,6 +12,7 @@ import { selectBoards, selectCurrentBoard } from "@/store/boards/selectors";
 import { openBoard } from "@/store/openBoard/load";
 
 import { goToCanvas } from "../navigation/goBack";
+import { SearchLink } from "../search/SearchField";
 import { Button } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
 import { NameDialog } from "../ui/NameDialog";
@@ -34,6 +35,7 @@ export function BoardList({ besideCanvas = false }: { besideCanvas?: boolean }):
 
   return (
     <>
+      <SearchLink />
       <SortableList
         items={boards}
         onMove={(board, index) => act(moveBoard(board.id, index))}

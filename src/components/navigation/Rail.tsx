@@ -1,7 +1,14 @@
 import { router, usePathname } from "expo-router";
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { Cog6ToothIcon, Squares2X2Icon, TrashIcon } from "react-native-heroicons/outline";
+import {
+  CalendarDaysIcon,
+  Cog6ToothIcon,
+  MapPinIcon,
+  Squares2X2Icon,
+  TagIcon,
+  TrashIcon,
+} from "react-native-heroicons/outline";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SIZE, SPACE } from "@/constants/theme";
@@ -10,13 +17,12 @@ import { usePalette } from "@/hooks/usePalette";
 import { t } from "@/libs/i18n";
 
 import { IconButton } from "../ui/IconButton";
+import { PinIcon } from "../ui/icons";
 import { goToCanvas } from "./goBack";
 
-const ICONS = { boards: Squares2X2Icon, trash: TrashIcon };
+const ICONS = { boards: Squares2X2Icon, favourites: PinIcon, tags: TagIcon, places: MapPinIcon, trash: TrashIcon };
 
 export type Section = keyof typeof ICONS;
-
-const TOP: Section[] = ["boards"];
 
 /** The strip down the left that leads between the library's lists. */
 export function Rail({ current }: { current: Section }): ReactElement {
@@ -51,7 +57,11 @@ export function Rail({ current }: { current: Section }): ReactElement {
   return (
     <View role="navigation" style={{ backgroundColor: palette.surface, width: insets.left + SIZE.target + 2 * SPACE.sm }}>
       <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={[styles.rail, clearance]}>
-        {TOP.map(link)}
+        {link("boards")}
+        {link("favourites")}
+        {link("tags")}
+        <IconButton icon={CalendarDaysIcon} label={t("common.sections.calendar")} onPress={() => router.push("/calendar")} />
+        {link("places")}
         <View style={styles.gap} />
         {link("trash")}
         <IconButton icon={Cog6ToothIcon} label={t("common.sections.settings")} onPress={() => router.push("/settings")} />

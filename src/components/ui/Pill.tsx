@@ -6,12 +6,12 @@ import { RADIUS, SPACE, TYPE } from "@/constants/theme";
 
 import { Icon, type Glyph } from "./icons";
 
-/** A small label on a card: its tag, next alarm, place or board. */
-export function Pill({ label, icon }: { label: string; icon?: Glyph }): ReactElement {
+/** A small label on a card: its tag, next alarm, place or board. `marked` is for one that a search matched. */
+export function Pill({ label, icon, marked = false }: { label: string; icon?: Glyph; marked?: boolean }): ReactElement {
   return (
-    <View style={styles.pill}>
-      {icon && <Icon glyph={icon} size={13} color={ON_NOTE.ink} />}
-      <Text numberOfLines={1} style={styles.label}>
+    <View style={[styles.pill, marked && styles.marked]}>
+      {icon && <Icon glyph={icon} size={13} color={marked ? ON_NOTE.onPin : ON_NOTE.ink} />}
+      <Text numberOfLines={1} style={[styles.label, marked && styles.markedLabel]}>
         {label}
       </Text>
     </View>
@@ -30,4 +30,6 @@ const styles = StyleSheet.create({
     gap: SPACE.xs,
   },
   label: { ...TYPE.tiny, color: ON_NOTE.ink, flexShrink: 1 },
+  marked: { backgroundColor: ON_NOTE.ink },
+  markedLabel: { color: ON_NOTE.onPin },
 });

@@ -6,6 +6,7 @@ import { customRandom } from "nanoid";
 import { connect } from "../database";
 import { releaseCloud } from "../firebase/settings";
 import { deviceMedia } from "../media/deviceMedia";
+import { deviceNotifier } from "../notifier";
 import type { Adapters } from "./types";
 
 const ID_ALPHABET = "0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz";
@@ -17,6 +18,7 @@ export function deviceAdapters(): Adapters {
     openDatabase: () => connect(openDatabaseAsync("corkbell.db")),
     keyValues: AsyncStorage,
     media: deviceMedia(),
+    notifier: deviceNotifier(),
     cloud: releaseCloud(),
     billing: null,
   };

@@ -4,6 +4,7 @@ import { PLAIN_FACE_FIELDS, type NoteFace } from "@/domain/notes/face";
 import { declarationOf, differingGroups, parentIdOf, type Note } from "@/domain/records";
 
 import { patchFaces, removeFaces, writeFaces } from "./faces";
+import { writeSearchText } from "./searchText";
 import { BATCH, type Transaction } from "./transaction";
 
 const PLAIN = new Set<string>(PLAIN_FACE_FIELDS);
@@ -38,6 +39,7 @@ export async function derive(tx: Transaction): Promise<Map<string, NoteFace | nu
   for (const ids of chunk([...rebuilt], BATCH)) {
     const bundles = await tx.bundles(ids);
     for (const face of await writeFaces(tx, bundles)) faces.set(face.id, face);
+    await writeSearchText(tx, bundles);
   }
   return faces;
 }

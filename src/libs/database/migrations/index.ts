@@ -1,9 +1,10 @@
 import { StorageFault } from "../faults";
 import { atomically, type Sql } from "../sql";
 import library from "./001-library";
+import search from "./search";
 
 /** A database's `user_version` counts the migrations it has had. One that was released never changes. */
-const MIGRATIONS = [library];
+const MIGRATIONS = [library, search];
 
 export async function migrate(sql: Sql, migrations: readonly string[] = MIGRATIONS): Promise<void> {
   const [row] = await sql.select<{ user_version: number }>("PRAGMA user_version");
