@@ -1,6 +1,7 @@
+import { partition } from "es-toolkit/array";
 import type { ReactElement } from "react";
 
-import { hashed, tagsAmong } from "@/domain/tags/tags";
+import { hashed, tagHolds, tagsAmong } from "@/domain/tags/tags";
 import { useAppSelector } from "@/hooks/store";
 import { t } from "@/libs/i18n";
 import { selectTagsById } from "@/store/tags/selectors";
@@ -9,13 +10,14 @@ import { Pill } from "../ui/Pill";
 
 const SHOWN = 3;
 
-/** A note's first tags, for the row of pills on its card. */
-export function TagPills({ tagIds }: { tagIds: readonly string[] }): ReactElement {
+/** A note's first tags, for the row of pills on its card. Those that hold one of a search's `terms` lead, marked. */
+export function TagPills({ tagIds, terms = [] }: { tagIds: readonly string[]; terms?: readonly string[] }): ReactElement {
   const tags = tagsAmong(useAppSelector(selectTagsById), tagIds);
+  const [found, others] = partition(tags, (tag) => terms.some(tagHolds(tag)));
   return (
     <>
-      {tags.slice(0, SHOWN).map((tag) => (
-        <Pill key={tag.id} label={hashed(tag)} />
+      {[...found, ...others].slice(0, SHOWN).map((tag) => (
+        <Pill key={tag.id} label={hashed(tag)} marked={found.includes(tag)} />
       ))}
       {tags.length > SHOWN && <Pill label={t("tags.more", { count: tags.length - SHOWN })} />}
     </>

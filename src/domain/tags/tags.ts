@@ -55,3 +55,9 @@ export function tagsLike<Item extends Tag>(tags: readonly Item[], typed: string)
 export function tagsAmong(byId: ReadonlyMap<string, TagGroup>, tagIds: readonly string[]): TagGroup[] {
   return [...new Set(tagIds.flatMap((id) => byId.get(id) ?? []))].sort(byName);
 }
+
+/** Tells whether a search's term is in a tag's name. The name is also found as it is shown, after its "#". */
+export function tagHolds(tag: Tag): (term: string) => boolean {
+  const shown = fold(hashed(tag));
+  return (term) => shown.includes(term, term === "#" ? 1 : 0);
+}

@@ -1,6 +1,7 @@
 import type { Board, Tag } from "@/domain/records";
 import { fold } from "@/domain/search/fold";
 import { hitOf, type Hit } from "@/domain/search/hit";
+import { tagHolds } from "@/domain/tags/tags";
 
 import type { Reader } from "./reader";
 import { selectJson } from "./sql";
@@ -34,23 +35,25 @@ const FIND = `
     AND board_id NOT IN (SELECT value FROM json_each(?4))
   ORDER BY (SELECT count(*) FROM terms WHERE instr(title, text)) DESC, pinned DESC, title IS ?5 DESC, updated_at DESC, id`;
 
-/** Each term, with the boards and tags whose names hold it. A tag is also found as it is shown, after a "#". */
+export const isBlank = ({ terms, boardId, tagIds }: Search): boolean => terms.length === 0 && !boardId && !tagIds;
+
+/** Each term, with the ids of the boards and tags whose names hold it. */
 function withNamed(terms: readonly string[], { boards, tags }: Names): [string, string[]][] {
-  const names = [
-    ...boards.map(({ id, name }) => ({ id, name: fold(name), sign: "" })),
-    ...tags.map(({ id, name }) => ({ id, name: fold(name), sign: "#" })),
+  const holds = (folded: string) => (term: string) => folded.includes(term);
+  const named = [
+    ...boards.map(({ id, name }) => ({ id, holds: holds(fold(name)) })),
+    ...tags.map((tag) => ({ id: tag.id, holds: tagHolds(tag) })),
   ];
-  return terms.map((term) => [
-    term,
-    names.filter(({ name, sign }) => (term === sign ? name : sign + name).includes(term)).map(({ id }) => id),
-  ]);
+  return terms.map((term) => [term, named.filter((item) => item.holds(term)).map(({ id }) => id)]);
 }
 
 /**
  * The ids of the notes that hold every term: first those with the most terms in their title, and among equals the
  * pinned, then a title that is the very query, then the latest. A locked note is matched on its title alone.
  */
-export function findNotes(reader: Reader, { terms, boardId, tagIds }: Search, names: Names): Promise<string[]> {
+export async function findNotes(reader: Reader, search: Search, names: Names): Promise<string[]> {
+  if (isBlank(search)) return [];
+  const { terms, boardId, tagIds } = search;
   const trashedBoards = names.boards.filter(({ deletedAt }) => deletedAt !== null).map(({ id }) => id);
   return selectJson(
     reader,
@@ -65,14 +68,4 @@ export function findNotes(reader: Reader, { terms, boardId, tagIds }: Search, na
 
 export async function readHits(reader: Reader, noteIds: readonly string[], terms: readonly string[]): Promise<Hit[]> {
   return (await reader.bundles(noteIds)).map((bundle) => hitOf(bundle, terms));
-}
-
-/** The folded text of the next few notes after `cursor`, with the cursor to go on from: null once there are no more. */
-export async function readSearchText(reader: Reader, cursor: number): Promise<{ text: string; next: number | null }> {
-  const [page] = await reader.select<{ text: string | null; next: number | null }>(
-    `SELECT group_concat(title || ' ' || passages, ' ') AS text, max(place) AS next
-     FROM (SELECT rowid AS place, title, passages FROM search_text WHERE rowid > ? AND NOT trashed ORDER BY rowid LIMIT 500)`,
-    cursor
-  );
-  return { text: page?.text ?? "", next: page?.next ?? null };
 }

@@ -1,0 +1,56 @@
+import { FlashList } from "@shopify/flash-list";
+import { useState, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { TagIcon } from "react-native-heroicons/outline";
+
+import { SPACE } from "@/constants/theme";
+import { tagsLike } from "@/domain/tags/tags";
+import type { CountedTag } from "@/libs/database/tags";
+import { t } from "@/libs/i18n";
+
+import { goToCanvas } from "../navigation/goBack";
+import { SearchField } from "../search/SearchField";
+import { Button } from "../ui/Button";
+import { EmptyState } from "../ui/EmptyState";
+import { PLUS_CLEARANCE } from "../ui/PlusButton";
+import { Text } from "../ui/Text";
+import { TagMenu } from "./TagMenu";
+import { TagRow } from "./TagRow";
+import { useCountedTags } from "./useTags";
+
+export function TagList(): ReactElement | null {
+  const tags = useCountedTags();
+  const [typed, setTyped] = useState("");
+  const [menuFor, setMenuFor] = useState<CountedTag>();
+
+  if (!tags) return null;
+  if (tags.length === 0) {
+    return (
+      <EmptyState icon={TagIcon} color="mint" title={t("tags.empty.title")} message={t("tags.empty.message")}>
+        <Button label={t("search.chooseNote")} onPress={goToCanvas} />
+      </EmptyState>
+    );
+  }
+  return (
+    <>
+      <SearchField label={t("tags.find")} value={typed} onChangeText={setTyped} style={styles.field} />
+      <FlashList
+        data={tagsLike(tags, typed)}
+        keyExtractor={({ id }) => id}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.list}
+        ListEmptyComponent={<Text tone="muted">{t("tags.noneLike")}</Text>}
+        renderItem={({ item }) => <TagRow tag={item} onMenu={() => setMenuFor(item)} />}
+      />
+      {menuFor && (
+        <TagMenu tag={menuFor} others={tags.filter(({ id }) => id !== menuFor.id)} onClose={() => setMenuFor(undefined)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { marginHorizontal: SPACE.lg, marginBottom: SPACE.xs },
+  list: { paddingHorizontal: SPACE.lg, paddingBottom: PLUS_CLEARANCE },
+});
