@@ -14,6 +14,8 @@ export const LIMITS = {
   textZoom: { min: 50, max: 1000 },
   canvasZoom: { min: 0.05, max: 8 },
   mergedClips: { min: 2, max: 20 },
+  clipHours: 3,
+  decodedClipMinutes: 60,
   passcodeDigits: { min: 4, max: 6 },
   undoSteps: 200,
   trashDays: 30,

@@ -18,7 +18,14 @@ export type Entry<T extends RecordType = RecordType> = {
 
 /** What one commit did to one record. Null means that the record did not exist, or no longer does. */
 export type Change<T extends RecordType = RecordType> = {
-  [K in T]: { type: K; id: string; before: RecordOf<K> | null; after: RecordOf<K> | null; stamps: Stamps };
+  [K in T]: {
+    type: K;
+    id: string;
+    before: RecordOf<K> | null;
+    after: RecordOf<K> | null;
+    stamps: Stamps;
+    stampsBefore: Stamps;
+  };
 }[T];
 
 export const keyOf = ({ type, id }: RecordKey): string => `${type}/${id}`;

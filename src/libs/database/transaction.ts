@@ -127,11 +127,18 @@ export class Transaction extends Reader {
     v.parse(recordId, id);
     if (value) v.parse(schema, value);
 
-    const change = { type, id, before: stored?.value ?? null, after: value, stamps } as Change;
+    const change = {
+      type,
+      id,
+      before: stored?.value ?? null,
+      after: value,
+      stamps,
+      stampsBefore: stored?.stamps ?? {},
+    } as Change;
     this.types.add(type);
     if (!archive) {
-      const { before } = this.changes.get(keyOf(entry)) ?? change;
-      this.changes.set(keyOf(entry), { ...change, before } as Change);
+      const { before, stampsBefore } = this.changes.get(keyOf(entry)) ?? change;
+      this.changes.set(keyOf(entry), { ...change, before, stampsBefore } as Change);
       this.known.set(keyOf(entry), entry);
     }
     return change;

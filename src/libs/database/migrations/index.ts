@@ -1,10 +1,11 @@
 import { StorageFault } from "../faults";
 import { atomically, type Sql } from "../sql";
 import library from "./001-library";
+import sync from "./003-sync";
 import search from "./search";
 
 /** A database's `user_version` counts the migrations it has had. One that was released never changes. */
-const MIGRATIONS = [library, search];
+const MIGRATIONS = [library, search, sync];
 
 export async function migrate(sql: Sql, migrations: readonly string[] = MIGRATIONS): Promise<void> {
   const [row] = await sql.select<{ user_version: number }>("PRAGMA user_version");
