@@ -6,7 +6,9 @@ const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push("wasm");
 
 // Public settings are written into the modules that read them, so a cached module is only good for the same settings.
-config.cacheVersion = JSON.stringify(Object.entries(process.env).filter(([name]) => name.startsWith("EXPO_PUBLIC_")));
+config.cacheVersion = JSON.stringify(
+  Object.entries(process.env).filter(([name]) => /^EXPO_PUBLIC_(?!PROJECT_ROOT)/.test(name))
+);
 
 // These folders have installs or output of their own, and none of it belongs in the app.
 for (const folder of ["bench", "functions", ".build", "dist"]) {

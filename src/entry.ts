@@ -1,1 +1,5 @@
 import "expo-router/entry";
+
+import { prepareForOffline } from "@/libs/offline";
+
+prepareForOffline();

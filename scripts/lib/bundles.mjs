@@ -1,3 +1,4 @@
+import { addServiceWorker } from "./serviceWorker.mjs";
 import { run } from "./shell.mjs";
 import { whenChanged } from "./whenChanged.mjs";
 
@@ -16,9 +17,10 @@ async function exportBundle(output, args, env) {
   const settings = Object.entries({ ...process.env, ...env }).filter(([name]) =>
     /^(EXPO_PUBLIC_|EXPO_NO_DOTENV|CORKBELL_(ADAPTERS|VARIANT))/.test(name)
   );
-  await whenChanged({ inputs: [...SOURCES, "dev"], output, settings }, () =>
-    run("npx", ["expo", "export", "--output-dir", output, ...args], { env })
-  );
+  await whenChanged({ inputs: [...SOURCES, "dev"], output, settings }, async () => {
+    await run("npx", ["expo", "export", "--output-dir", output, "--source-maps", ...args], { env });
+    if (args.includes("web")) await addServiceWorker(output);
+  });
   return output;
 }
 
@@ -32,5 +34,5 @@ export const buildDevWeb = () =>
 /** Builds the iOS and Android bundles. Hermes ships no bytecode compiler for Linux on Arm. */
 export function buildPhones() {
   const bytecode = process.platform === "linux" && process.arch === "arm64" ? ["--no-bytecode"] : [];
-  return exportBundle(".build/phones", ["--platform", "ios", "--platform", "android", "--source-maps", ...bytecode], {});
+  return exportBundle(".build/phones", ["--platform", "ios", "--platform", "android", ...bytecode], {});
 }

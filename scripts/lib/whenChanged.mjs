@@ -4,7 +4,7 @@ import path from "node:path";
 
 import { ROOT } from "./shell.mjs";
 
-function filesUnder(input) {
+export function filesUnder(input) {
   const full = path.join(ROOT, input);
   if (!existsSync(full)) return [];
   if (!statSync(full).isDirectory()) return [input];

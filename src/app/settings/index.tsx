@@ -1,10 +1,14 @@
+import Constants from "expo-constants";
+import { router } from "expo-router";
 import type { ReactElement } from "react";
+import { InformationCircleIcon } from "react-native-heroicons/outline";
 
 import { PasscodeRow } from "@/components/lock/PasscodeRow";
 import { Screen } from "@/components/navigation/Screen";
 import { DefaultColorRow } from "@/components/settings/DefaultColorRow";
 import { ThemeRow } from "@/components/settings/ThemeRow";
 import { Group } from "@/components/ui/Group";
+import { Row } from "@/components/ui/Row";
 import { t } from "@/libs/i18n";
 
 export default function SettingsRoute(): ReactElement {
@@ -14,6 +18,15 @@ export default function SettingsRoute(): ReactElement {
         <DefaultColorRow />
         <ThemeRow />
         <PasscodeRow />
+      </Group>
+      <Group title={t("common.appName")}>
+        <Row
+          chevron
+          icon={InformationCircleIcon}
+          label={t("settings.about.title")}
+          value={Constants.expoConfig?.version}
+          onPress={() => router.push("/settings/about")}
+        />
       </Group>
     </Screen>
   );

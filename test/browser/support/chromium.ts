@@ -15,4 +15,5 @@ export const PHONE = {
   locale: "en-GB",
   timezoneId: "Europe/Berlin",
   colorScheme: "dark",
+  serviceWorkers: "block",
 };

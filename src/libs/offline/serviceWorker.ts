@@ -1,0 +1,19 @@
+// The web build's service worker. It is bundled on its own, after the app, with the list of the build's files.
+import { clientsClaim } from "workbox-core";
+import { precacheAndRoute, PrecacheFallbackPlugin, type PrecacheEntry } from "workbox-precaching";
+import { NavigationRoute, registerRoute } from "workbox-routing";
+import { NetworkOnly } from "workbox-strategies";
+
+declare const BUILD_FILES: PrecacheEntry[];
+declare const self: { skipWaiting(): Promise<void> };
+
+// The page comes from the server where that answers, so that a new release shows at the next launch.
+const page = new NetworkOnly({
+  networkTimeoutSeconds: 2,
+  plugins: [new PrecacheFallbackPlugin({ fallbackURL: "/index.html" })],
+});
+registerRoute(new NavigationRoute(page, { denylist: [/^\/generated\//] }));
+precacheAndRoute(BUILD_FILES);
+
+void self.skipWaiting();
+clientsClaim();
