@@ -14,8 +14,8 @@ export class StorageFault extends Refusal {
 /** expo-sqlite passes on SQLite's own words and no code. */
 export function throwStorageFault(error: unknown): never {
   const text = String(error);
-  // With no room for its journal, SQLite says that it cannot open a file.
-  if (/disk is full|quota|no space|unable to open/i.test(text)) throw new StorageFault("full", error);
+  // In a browser, no room shows as a journal that cannot be opened or a write that is cut short.
+  if (/disk is full|quota|no space|unable to open|code 10: disk I\/O/i.test(text)) throw new StorageFault("full", error);
   if (/malformed|not a database|corrupt|SyntaxError/i.test(text)) throw new StorageFault("damaged", error);
   throw new StorageFault("unreadable", error);
 }

@@ -41,7 +41,7 @@ interface Sources {
 
 async function prepare(sql: Sql, sources: Sources): Promise<string> {
   await migrate(sql);
-  await sql.script("PRAGMA journal_mode = WAL; PRAGMA cache_size = -16000;");
+  await sql.script("PRAGMA journal_mode = WAL; PRAGMA cache_size = -16000; PRAGMA temp_store = MEMORY;");
   const stored = await new Reader(sql).deviceValue<string>("deviceId");
   if (stored) return stored;
   const deviceId = sources.newId();
