@@ -11,8 +11,8 @@ export interface TagGroup extends Tag {
   ids: string[];
 }
 
-/** The "#" of a keycap emoji is followed by a mark, and stays. */
-const withoutHash = (typed: string): string => typed.replace(/^(?:\s|[#＃](?!\p{M}))+/u, "");
+/** Drops a leading "#" and all that shows nothing around it. The "#" of a keycap emoji is followed by a mark, and stays. */
+const withoutHash = (typed: string): string => typed.replace(/^(?:[\s\p{Cf}\p{Cc}]|[#＃](?!\p{M}))+/u, "");
 
 export const hashed = ({ name }: Pick<Tag, "name">): string => `#${name}`;
 
