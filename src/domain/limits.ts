@@ -6,6 +6,7 @@ export const LIMITS = {
   tagNameLength: 30,
   placeNameLength: 60,
   frameNameLength: 60,
+  titleCharacters: 1000,
   noteCharacters: 1_000_000,
   alarmsPerNote: 5,
   notificationSlots: 64,

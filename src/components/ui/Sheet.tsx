@@ -21,6 +21,8 @@ import { Text } from "./Text";
 // The sheet's own input throws on blur in a browser, where there is no keyboard to follow anyway.
 const Input = Platform.OS === "web" ? TextInput : BottomSheetTextInput;
 const IN_SHEET = { onSurface: true, Input } as ContextType<typeof FieldGround>;
+// A browser scrolls even a hidden overflow to show what has the focus, which would leave the sheet too high.
+const UNSCROLLABLE = Platform.select({ web: { overflowX: "clip", overflowY: "clip" } });
 const MOTION = { duration: 220 };
 
 function Background({ style }: BottomSheetBackgroundProps): ReactElement {
@@ -61,7 +63,7 @@ export function Sheet({ title, aside, onClose, children }: Props): ReactElement 
         animationConfigs={MOTION}
         backgroundComponent={Background}
         handleComponent={Handle}
-        containerStyle={{ marginHorizontal }}
+        containerStyle={{ marginHorizontal, ...UNSCROLLABLE }}
         enablePanDownToClose
         enableContentPanningGesture={false}
         keyboardBlurBehavior="restore"

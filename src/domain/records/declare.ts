@@ -14,6 +14,8 @@ interface Relations<Value> {
   media?: (value: Value) => (string | null)[];
   /** What differs in a copy, applied after its ids were changed. */
   copied?: (copy: Value) => Partial<Value>;
+  /** Groups that the app fills in by itself. They are nobody's work, so they do not stand in the way of undo. */
+  derived?: readonly string[];
   /** Written once and read on demand: never copied, undone or held in memory. */
   archive?: boolean;
 }

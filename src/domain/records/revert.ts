@@ -2,13 +2,15 @@ import { pick } from "es-toolkit/object";
 import { isEqual } from "es-toolkit/predicate";
 
 import { differingGroups, keyOf, type Change, type Draft, type Entry } from "./entry";
-import { parentIdOf, refIdsOf, type Fields, type RecordType } from "./registry";
+import { declarationOf, parentIdOf, refIdsOf, type Fields, type RecordType } from "./registry";
 import { stampDevice, type Author, type Stamp } from "./stamps";
 
 /** The ids of the records that this one cannot be without. */
 export function needsOf(type: RecordType, value: Fields | null): string[] {
   return [parentIdOf(type, value), ...refIdsOf(type, value)].filter((id) => id !== null);
 }
+
+const isDerived = (type: RecordType, group: string): boolean => declarationOf(type).derived?.includes(group) ?? false;
 
 /** The ids of `seeds` and of all that they need, directly or not. */
 function withNeeds(seeds: readonly Entry[], stored: readonly Entry[]): Set<string> {
@@ -30,7 +32,8 @@ function withNeeds(seeds: readonly Entry[], stored: readonly Entry[]): Set<strin
  */
 export function revert(changes: readonly Change[], stored: readonly Entry[], author: Author): Draft[] {
   const isMine = (stamp: Stamp | undefined): boolean => stamp !== undefined && stampDevice(stamp) === author.deviceId;
-  const isAllMine = (entry: Entry): boolean => Object.values(entry.stamps).every(isMine);
+  const isAllMine = (entry: Entry): boolean =>
+    Object.entries(entry.stamps).every(([group, stamp]) => isMine(stamp) || isDerived(entry.type, group));
   const changeOf = new Map(changes.map((change) => [keyOf(change), change]));
 
   const withEditsReverted = stored.map((entry) => {
@@ -40,7 +43,10 @@ export function revert(changes: readonly Change[], stored: readonly Entry[], aut
     const now: Fields | null = entry.value;
     if (!now) return entry;
     const fields = differingGroups(entry.type, before, after)
-      .filter(([group, changed]) => isMine(entry.stamps[group]) && isEqual(pick(now, changed), pick(after, changed)))
+      .filter(
+        ([group, changed]) =>
+          isMine(entry.stamps[group]) && changed.every((field) => field === "updatedAt" || isEqual(now[field], after[field]))
+      )
       .flatMap(([, changed]) => changed);
     return { ...entry, value: { ...now, ...pick(before, fields) } } as Entry;
   });
@@ -49,7 +55,10 @@ export function revert(changes: readonly Change[], stored: readonly Entry[], aut
     const change = changeOf.get(keyOf(entry));
     if (!entry.value) return false;
     if (!change?.after || change.before) return true;
-    return !isAllMine(entry) || differingGroups(entry.type, entry.value, change.after).length > 0;
+    return (
+      !isAllMine(entry) ||
+      differingGroups(entry.type, entry.value, change.after).some(([group]) => !isDerived(entry.type, group))
+    );
   });
   const inUse = withNeeds(laterWork, withEditsReverted);
   const inUseElsewhere = withNeeds(
