@@ -20,6 +20,7 @@ export interface Folder {
   write(name: string, fill: Fill): Promise<LocalFile>;
   open(name: string): Promise<LocalFile | null>;
   remove(name: string): Promise<void>;
+  /** Also gives the drafts of writes that are not done. A draft's name is its file's, a full stop and more. */
   list(): Promise<string[]>;
 }
 

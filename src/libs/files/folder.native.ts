@@ -22,7 +22,7 @@ export function openFolder(place: "document" | "cache", folderName: string): Fol
   const folder = (): Directory => new Directory(Paths[place], folderName);
   return {
     async write(name, fill) {
-      const draft = new File(folder(), `${++drafts}.draft`);
+      const draft = new File(folder(), `${name}.${++drafts}.draft`);
       const target = new File(folder(), name);
       try {
         await fillFile(draft, fill);

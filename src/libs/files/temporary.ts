@@ -17,5 +17,7 @@ export async function writeTemporaryFile(name: string, mime: string, fill: Fill)
 export const removeTemporaryFile = (file: LocalFile): Promise<void> => folder.remove(file.name);
 
 export async function removeOldTemporaryFiles(): Promise<void> {
-  for (const name of await folder.list()) if (!inUse.has(name)) await folder.remove(name);
+  for (const name of await folder.list()) {
+    if (![...inUse].some((used) => name.startsWith(used))) await folder.remove(name);
+  }
 }

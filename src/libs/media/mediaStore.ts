@@ -15,6 +15,8 @@ export interface MediaStore {
   put(key: string, content: LocalFile | Fill): Promise<void>;
   get(key: string): Promise<LocalFile | null>;
   delete(key: string): Promise<void>;
+  /** Spares all that was put since the app started, as the record that will use it may not be written yet. */
+  deleteAllBut(used: ReadonlySet<string>): Promise<void>;
   keys(): Promise<string[]>;
   /** Hears of each key that is put, once its file is there. */
   subscribe(listener: (key: string) => void): () => void;
@@ -25,6 +27,8 @@ const isKey = (key: string): boolean => /^[\w-]{1,128}$/.test(key);
 
 export function createMediaStore(folder: Folder, sha256: (bytes: Bytes) => Promise<ArrayBuffer>): MediaStore {
   const listeners = new Set<(key: string) => void>();
+  const putSinceStart = new Set<string>();
+  let deleting: Promise<unknown> = Promise.resolve();
 
   const store: MediaStore = {
     async keyOf(file) {
@@ -40,11 +44,18 @@ export function createMediaStore(folder: Folder, sha256: (bytes: Bytes) => Promi
     async put(key, content) {
       if (!isKey(key)) throw new Refusal("media.refused.damaged", { name: key });
       const fill: Fill = typeof content === "function" ? content : (write) => eachChunk(content, write);
+      putSinceStart.add(key);
+      await deleting.catch(() => undefined);
       if (!(await folder.open(key))) await folder.write(key, fill).catch(throwFileFault);
       for (const listener of listeners) listener(key);
     },
     get: async (key) => (isKey(key) ? folder.open(key) : null),
     delete: async (key) => (isKey(key) ? folder.remove(key) : undefined),
+    async deleteAllBut(used) {
+      for (const name of await folder.list()) {
+        if (!used.has(name) && !putSinceStart.has(name.replace(/\..*/, ""))) await (deleting = folder.remove(name));
+      }
+    },
     keys: async () => (await folder.list()).filter(isKey),
     subscribe(listener) {
       listeners.add(listener);

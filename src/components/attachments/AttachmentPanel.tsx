@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { EllipsisVerticalIcon } from "react-native-heroicons/outline";
+
+import { ON_NOTE } from "@/constants/noteColors";
+import { RADIUS, SIZE, SPACE } from "@/constants/theme";
+import type { Attachment } from "@/domain/records";
+import { t } from "@/libs/i18n";
+
+import { IconButton } from "../ui/IconButton";
+
+interface Props {
+  attachment: Attachment;
+  onOptions: () => void;
+  children: ReactNode;
+}
+
+/** The pale strip that a voice memo or a document lies on. */
+export function AttachmentPanel({ attachment, onOptions, children }: Props): ReactElement {
+  const { name } = attachment;
+  return (
+    <View style={panelStyles.panel}>
+      <View style={panelStyles.line}>
+        {children}
+        <IconButton
+          icon={EllipsisVerticalIcon}
+          label={t("media.optionsFor", { name })}
+          color={ON_NOTE.ink}
+          onPress={onOptions}
+        />
+      </View>
+    </View>
+  );
+}
+
+export const panelStyles = StyleSheet.create({
+  panel: { borderRadius: RADIUS.card, backgroundColor: ON_NOTE.panel },
+  line: { minHeight: 48, flexDirection: "row", alignItems: "center" },
+  lead: { width: SIZE.target, alignItems: "center" },
+  main: { flex: 1 },
+  remark: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm },
+});

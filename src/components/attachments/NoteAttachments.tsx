@@ -1,0 +1,33 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { ActivityIndicator } from "react-native-paper";
+
+import { ON_NOTE } from "@/constants/noteColors";
+import { useAppSelector } from "@/hooks/store";
+import { useAttachments } from "@/hooks/useAttachments";
+import { t } from "@/libs/i18n";
+import { selectAttaching } from "@/store/attachments/slice";
+
+import { Text } from "../ui/Text";
+import { AttachmentList } from "./AttachmentList";
+import { panelStyles } from "./AttachmentPanel";
+
+/** The photos, voice memos and documents of the note that is being edited. */
+export function NoteAttachments({ noteId }: { noteId: string }): ReactElement | null {
+  const attachments = useAttachments(noteId) ?? [];
+  const name = useAppSelector((state) => selectAttaching(state, noteId));
+
+  if (attachments.length === 0 && name === undefined) return null;
+  return (
+    <AttachmentList attachments={attachments} editable>
+      {name !== undefined && (
+        <View aria-live="polite" style={[panelStyles.panel, panelStyles.line]}>
+          <ActivityIndicator aria-hidden size={20} color={ON_NOTE.ink} style={panelStyles.lead} />
+          <Text variant="small" tone="ink" numberOfLines={1} style={panelStyles.main}>
+            {t("media.adding", { name })}
+          </Text>
+        </View>
+      )}
+    </AttachmentList>
+  );
+}

@@ -1,0 +1,2 @@
+export { openTextReader } from "./textReader";
+export type { TextReader } from "./types";

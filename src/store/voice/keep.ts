@@ -1,0 +1,67 @@
+import { omit } from "es-toolkit/object";
+
+import type { StoredFile } from "@/domain/attachments/kinds";
+import type { Sound } from "@/domain/voice/clips";
+import { StorageFault, type Reader, type Transaction } from "@/libs/database";
+import type { LocalFile } from "@/libs/files/file";
+import { t } from "@/libs/i18n";
+
+import { addAttachments, expectAttachment } from "../attachments/attach";
+import { commit } from "../commit";
+import { noticeShown } from "../feedback/slice";
+import { createNote } from "../notes/actions";
+import type { AppThunk } from "../root";
+
+/** The note of each recording that was begun and is not saved, by the recording's trace. */
+const UNSAVED = "unsavedRecordings";
+
+const readUnsaved = async (reader: Reader): Promise<Record<string, string>> => (await reader.deviceValue(UNSAVED)) ?? {};
+
+export const rememberRecording = async (tx: Transaction, trace: string, noteId: string): Promise<void> =>
+  tx.setDeviceValue(UNSAVED, { ...(await readUnsaved(tx)), [trace]: noteId });
+
+/** Adds a clip under the first numbered name that the note does not have. */
+export async function addClip(tx: Transaction, noteId: string, clip: StoredFile, kind: "voice" | "merge"): Promise<void> {
+  const taken = new Set((await tx.children("attachments", [noteId])).map(({ name }) => name));
+  const nameOf = (number: number): string => t(`media.${kind}.name`, { number });
+  let number = 1;
+  while (taken.has(nameOf(number))) number++;
+  await addAttachments(tx, noteId, [{ ...clip, name: nameOf(number) }]);
+}
+
+/** Closes a recording's account in one transaction, so that it is never saved twice. Without a clip it is dropped. */
+export const settleRecording =
+  (trace: string, noteId: string, clip?: StoredFile): AppThunk =>
+  async (dispatch, _getState, { library }) => {
+    const note = clip && ((await library.read((reader) => reader.get("notes", noteId))) ?? (await dispatch(createNote())));
+    await dispatch(
+      commit(async (tx) => {
+        if (note) await addClip(tx, note.id, clip, "voice");
+        await tx.setDeviceValue(UNSAVED, omit(await readUnsaved(tx), [trace]));
+      })
+    );
+    await (await import("@/libs/audio/recorder")).eraseTrace(trace).catch(console.warn);
+  };
+
+export const storeClip =
+  (file: LocalFile, sound?: Sound): AppThunk<Promise<StoredFile>> =>
+  async (_dispatch, _getState, { media }) =>
+    (await import("@/libs/media/storeFile")).storeFile(media, { ...file, name: file.name || t("media.voice.title") }, sound);
+
+/** Saves what was being recorded when the app was last closed. */
+export const recoverRecordings =
+  (): AppThunk =>
+  async (dispatch, _getState, { library }) => {
+    async function recover(trace: string, noteId: string): Promise<void> {
+      const file = await (await import("@/libs/audio/recorder")).tracedRecording(trace);
+      // On a full disk it waits for the next launch. Otherwise nothing that plays was left of it.
+      const clip = await dispatch(storeClip(file)).catch((error: unknown) =>
+        error instanceof StorageFault ? Promise.reject(error) : undefined
+      );
+      await dispatch(settleRecording(trace, noteId, clip));
+      dispatch(noticeShown({ text: t(clip ? "media.voice.kept" : "media.voice.lost") }));
+    }
+    for (const [trace, noteId] of Object.entries(await library.read(readUnsaved))) {
+      await expectAttachment(noteId, recover(trace, noteId));
+    }
+  };
