@@ -1,0 +1,39 @@
+import { restored } from "@/domain/history/restore";
+import { Refusal } from "@/domain/refusal";
+import { keepVersions } from "@/libs/database/history";
+import { readVersion } from "@/libs/database/versions";
+import { t } from "@/libs/i18n";
+
+import { commit } from "../commit";
+import type { AppThunk } from "../root";
+import { keepPendingVersions } from "./keep";
+
+/** Makes a version the note's current content, which is then listed as a new version. */
+export const restoreVersion =
+  (versionId: string): AppThunk =>
+  async (dispatch) => {
+    await dispatch(
+      commit(
+        async (tx) => {
+          const version = await readVersion(tx, versionId);
+          if (!version) throw new Refusal("history.notHere");
+          const [current] = await tx.bundles([version.note.id]);
+          if (!current) throw new Refusal("common.noteGone");
+
+          const goneTags = await tx.erasedAmong(version.noteTags.map(({ tagId }) => tagId));
+          const noteTags = version.noteTags.filter(({ tagId }) => !goneTags.includes(tagId));
+          await keepVersions(tx, [current.note.id]);
+          await tx.apply(restored(current, { ...version, noteTags }, tx.now));
+        },
+        { notice: t("history.restored") }
+      )
+    );
+    await dispatch(keepPendingVersions());
+  };
+
+/** The user has looked at a version. If it is the losing copy of a conflict, the badge goes on every device. */
+export const versionSeen = (noteId: string, versionId: string): AppThunk =>
+  commit(
+    (tx) => tx.update("notes", [noteId], (note) => (note.conflictVersionId === versionId ? { conflictVersionId: null } : {})),
+    { timeline: "none" }
+  );
