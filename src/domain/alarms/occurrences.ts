@@ -1,5 +1,5 @@
 import { NEVER, nextIn, seriesOf, type Schedule, type Series } from "./series";
-import { DAY, dayOf, instantOf, monthStart, wallAt, type Wall } from "./wall";
+import { DAY, dayOf, instantOf, monthStart, wallAt, WEEK, type Wall } from "./wall";
 
 export interface Occurrence<Item> {
   alarm: Item;
@@ -42,6 +42,21 @@ export function upcoming<Item extends Schedule>(alarms: readonly Item[], count: 
   const headOf = now === undefined ? (series: Series): Wall => nextIn(series, -NEVER) : comingAfter(now);
   const heads = alarms.flatMap((alarm) => seriesOf(alarm).map((series) => ({ alarm, series, wall: headOf(series) })));
   return earliest(heads, count);
+}
+
+/** Every occurrence of the coming fortnight, and each slot's next one however far off it is, in order. */
+export function agenda<Item extends Schedule>(alarms: readonly Item[], now: number): Occurrence<Item>[] {
+  const coming = comingAfter(now);
+  const horizon = wallAt(now) + 2 * WEEK;
+  const found: Occurrence<Item>[] = [];
+  for (const alarm of alarms) {
+    for (const series of seriesOf(alarm)) {
+      const next = coming(series);
+      for (let wall = next; wall !== NEVER && wall <= Math.max(next, horizon); wall = nextIn(series, wall))
+        found.push({ alarm, wall });
+    }
+  }
+  return found.sort((a, b) => a.wall - b.wall);
 }
 
 export function occurrencesOn<Item extends Schedule>(alarms: readonly Item[], day: Wall): Occurrence<Item>[] {

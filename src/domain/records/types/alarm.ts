@@ -1,21 +1,29 @@
 import * as v from "valibot";
 
+import { parseWall, wallText } from "../../alarms/wall";
 import { declareRecord, id, instant, wholeBetween, type Declared } from "../declare";
 
 export const REPEATS = ["none", "daily", "weekly", "monthly", "yearly"] as const;
+export const MAX_EVERY = 999;
+
+/** The ISO patterns alone let 31 February through. */
+const onTheCalendar = v.check(
+  (text: string) => Number.isFinite(parseWall(text)) && wallText(parseWall(text)).startsWith(text),
+  "There is no such date"
+);
 
 export const alarms = declareRecord(
   {
     schedule: {
       noteId: id,
       /** Wall-clock date and time, "2027-01-31T09:00", wherever the device is. Nothing rings before it. */
-      start: v.pipe(v.string(), v.isoDateTime()),
+      start: v.pipe(v.string(), v.isoDateTime(), onTheCalendar),
       repeat: v.picklist(REPEATS),
-      every: wholeBetween(1, 999),
+      every: wholeBetween(1, MAX_EVERY),
       /** 0 is Sunday. */
       weekdays: v.array(wholeBetween(0, 6)),
       /** The last day that may ring. */
-      end: v.nullable(v.pipe(v.string(), v.isoDate())),
+      end: v.nullable(v.pipe(v.string(), v.isoDate(), onTheCalendar)),
       inCalendar: v.boolean(),
       createdAt: instant,
     },

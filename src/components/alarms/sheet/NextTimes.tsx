@@ -1,0 +1,42 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { faultsOf } from "@/domain/alarms/draft";
+import { upcoming } from "@/domain/alarms/occurrences";
+import { slotsOf, type Schedule } from "@/domain/alarms/series";
+import { instantOf } from "@/domain/alarms/wall";
+import { useServices } from "@/hooks/store";
+import { t } from "@/libs/i18n";
+import { formatDay, formatMoment, formatTime } from "@/libs/locale";
+
+import { Text } from "../../ui/Text";
+import type { AlarmForm } from "./useAlarmForm";
+
+function nextInWords(schedule: Schedule, now: number): string {
+  if (Object.keys(faultsOf(schedule, now)).length > 0) return t("alarms.sheet.noNext");
+  const instants = upcoming([schedule], 3, now).map(({ wall }) => instantOf(wall));
+  // A change of the clocks can move one of them.
+  const [time, ...otherTimes] = new Set(instants.map(formatTime));
+  const times =
+    otherTimes.length > 0
+      ? instants.map((instant) => formatMoment(instant, now)).join(", ")
+      : t("alarms.sheet.timesAt", { days: instants.map((instant) => formatDay(instant, now)).join(", "), time });
+  return `${t("alarms.sheet.next", { times })} · ${t("alarms.slots", { count: slotsOf(schedule) })}`;
+}
+
+/** The next three times that the entries would ring. */
+export function NextTimes({ draft, now }: AlarmForm): ReactElement {
+  const { notifier } = useServices();
+  return (
+    <View>
+      <Text aria-live="polite" variant="detail" tone="muted">
+        {draft.active ? nextInWords(draft, now) : t("alarms.sheet.isOff")}
+      </Text>
+      {notifier.onlyWhileOpen && (
+        <Text variant="detail" tone="muted">
+          {t("alarms.permission.whileOpen")}
+        </Text>
+      )}
+    </View>
+  );
+}

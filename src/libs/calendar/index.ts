@@ -1,0 +1,1 @@
+export { externalCalendar } from "./calendar";

@@ -1,0 +1,2 @@
+/** A browser wakes no closed page. */
+export const defineBackgroundTasks = (): void => undefined;
