@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 
+import { Reminders } from "@/components/alarms/ringing/Reminders";
 import { RecoveryScreen } from "@/components/feedback/Interruption";
 import { NoticeBar } from "@/components/feedback/NoticeBar";
 import { LockHost } from "@/components/lock/LockHost";
@@ -34,6 +35,7 @@ export default function RootLayout(): ReactElement {
             ))}
           </Stack>
           <NoticeBar />
+          <Reminders />
           <LockHost />
         </AppProvider>
       </KeyboardProvider>

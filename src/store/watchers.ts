@@ -1,8 +1,9 @@
+import { watchAlarms } from "./alarms/watch";
 import { watchLock } from "./lock/gate";
 import type { Watcher } from "./root";
 import { watchTrash } from "./trash/watch";
 
-const WATCHERS: Watcher[] = [watchLock, watchTrash];
+const WATCHERS: Watcher[] = [watchLock, watchTrash, watchAlarms];
 
 /** Starts all that goes on while the app is open. */
 export const watchEverything: Watcher = (dispatch) => {

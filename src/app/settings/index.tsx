@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { InformationCircleIcon } from "react-native-heroicons/outline";
 
+import { RemindersRow } from "@/components/alarms/RemindersRow";
 import { PasscodeRow } from "@/components/lock/PasscodeRow";
 import { Screen } from "@/components/navigation/Screen";
 import { DefaultColorRow } from "@/components/settings/DefaultColorRow";
@@ -17,6 +18,7 @@ export default function SettingsRoute(): ReactElement {
       <Group title={t("settings.groups.notes")}>
         <DefaultColorRow />
         <ThemeRow />
+        <RemindersRow />
         <PasscodeRow />
       </Group>
       <Group title={t("common.appName")}>
