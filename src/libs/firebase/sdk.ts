@@ -1,0 +1,3 @@
+// Everything that imports Firebase is exported here. Metro loads at launch whatever two lazy chunks have in common.
+export * from "./account";
+export { connect } from "./connect";

@@ -1,0 +1,58 @@
+import type { Grant, SentCode, TypedCode } from "@/domain/account/contract";
+import { Refusal } from "@/domain/refusal";
+import { lockedNoteIds } from "@/libs/database/faces";
+import { deviceRegion } from "@/libs/device";
+import { explain, t } from "@/libs/i18n";
+import { presentPasskey } from "@/libs/passkeys";
+
+import { noticeShown } from "../feedback/slice";
+import { passLockGate } from "../lock/gate";
+import type { AppThunk } from "../root";
+import { restoreAccount } from "./saved";
+import { callServer, openServer } from "./server";
+import { setAccount } from "./session";
+import { selectLastUid, signInProblemSet } from "./slice";
+
+/** Keeps a step's failure for Settings, since the user may have left the form by the time that it fails. */
+const signInStep =
+  <Result>(step: AppThunk<Promise<Result>>): AppThunk<Promise<Result>> =>
+  (dispatch) => {
+    dispatch(signInProblemSet(null));
+    return dispatch(step).catch((error: unknown) => {
+      dispatch(signInProblemSet(t("account.signInFailed", { reason: explain(error) })));
+      throw error;
+    });
+  };
+
+/** An account can reset the passcode, so whoever holds the device must not open its locked notes with one of their own. */
+const guardLockedNotes =
+  (uid: string): AppThunk =>
+  async (dispatch, getState, { library }) => {
+    await dispatch(restoreAccount());
+    if (uid === selectLastUid(getState()) || (await library.read(lockedNoteIds)).length === 0) return;
+    if (!(await dispatch(passLockGate()))) throw new Refusal("account.lockedNotes");
+  };
+
+const enter =
+  ({ account, token }: Grant): AppThunk =>
+  async (dispatch) => {
+    await dispatch(guardLockedNotes(account.uid));
+    const { firebase, cloud } = await dispatch(openServer());
+    await firebase.signInWithToken(cloud, token);
+    await dispatch(setAccount(account));
+    dispatch(noticeShown({ text: t("account.signedInAs", { address: account.address }) }));
+  };
+
+export const requestSignInCode = (address: string): AppThunk<Promise<SentCode>> =>
+  signInStep(callServer("requestCode", { address, region: deviceRegion() }));
+
+export const signInWithCode = (typed: TypedCode): AppThunk =>
+  signInStep(async (dispatch) => dispatch(enter(await dispatch(callServer("redeemCode", typed)))));
+
+/** Does nothing if the user backs out of the system's prompt. */
+export const signInWithPasskey = (): AppThunk =>
+  signInStep(async (dispatch) => {
+    const { challengeId, options } = await dispatch(callServer("beginPasskeySignIn", null));
+    const response = await presentPasskey(options);
+    if (response) await dispatch(enter(await dispatch(callServer("redeemPasskey", { challengeId, response }))));
+  });

@@ -1,0 +1,2 @@
+export const modelName = "iPhone 16";
+export const osName = "iOS";
