@@ -15,6 +15,7 @@ import { Ground } from "../navigation/Ground";
 import { Button } from "../ui/Button";
 import { Field } from "../ui/Field";
 import { Text } from "../ui/Text";
+import { FirstRunLinks } from "./FirstRunLinks";
 import { WelcomeNotes } from "./WelcomeNotes";
 
 /** Keeps the button under the field clear of the keyboard too. */
@@ -60,6 +61,7 @@ export function FirstRun(): ReactElement {
             submitBehavior="submit"
           />
           <Button label={t("boards.create")} busy={busy} onPress={submit} />
+          <FirstRunLinks />
         </SafeAreaView>
       </KeyboardAwareScrollView>
     </Ground>

@@ -5,6 +5,7 @@ import { recogniseOwner } from "@/libs/biometrics";
 import { t } from "@/libs/i18n";
 import { selectPasscodeHash } from "@/store/lock/passcode";
 
+import { ConfirmByCode } from "../account/ConfirmByCode";
 import type { ButtonProps } from "../ui/Button";
 import { Dialog } from "../ui/Dialog";
 import { PasscodeSetup } from "./PasscodeSetup";
@@ -18,6 +19,7 @@ export function PasscodeReset({ proofs, onDone }: { proofs: Proofs; onDone: (sav
   const cancel = (): void => onDone(false);
 
   if (stage === "proven") return <PasscodeSetup onDone={onDone} />;
+  if (stage === "code") return <ConfirmByCode onConfirmed={() => setStage("proven")} onClose={cancel} />;
 
   const byBiometrics = async (): Promise<void> =>
     setStage((await recogniseOwner({ orDeviceCode: false })) ? "proven" : "asking");

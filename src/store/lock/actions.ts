@@ -1,14 +1,17 @@
 import { hasBiometrics } from "@/libs/biometrics";
 
+import { selectAccount } from "../account/slice";
 import { commit } from "../commit";
 import type { AppThunk } from "../root";
 import { passLockGateFor } from "./gate";
 import { choosePasscode, selectPasscodeHash } from "./passcode";
 import { gatePassed } from "./slice";
 
-/** Makes sure that a locked note can be opened again, by asking for a passcode where one is needed. */
+/** Makes sure that a locked note can be opened again, here and on the account's other devices. */
 export const ensureLockMethod = (): AppThunk<Promise<boolean>> => async (dispatch, getState) =>
-  selectPasscodeHash(getState()) !== null || (await hasBiometrics()) || dispatch(choosePasscode());
+  selectPasscodeHash(getState()) !== null ||
+  (!selectAccount(getState()) && (await hasBiometrics())) ||
+  dispatch(choosePasscode());
 
 export const setLocked =
   (ids: readonly string[], locked: boolean): AppThunk =>

@@ -1,0 +1,29 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { SIZE, SPACE } from "@/constants/theme";
+import { useServices } from "@/hooks/store";
+import { t } from "@/libs/i18n";
+
+import { Text } from "../ui/Text";
+import { Touchable } from "../ui/Touchable";
+
+/** The ways in for someone who has notes already. */
+export function FirstRunLinks(): ReactElement {
+  const { cloud } = useServices();
+  const link = (label: string, onPress: () => unknown): ReactElement => (
+    <Touchable onPress={onPress} style={styles.link}>
+      <Text variant="label" tone="muted">
+        {label}
+      </Text>
+    </Touchable>
+  );
+
+  return <View style={styles.links}>{cloud && link(t("account.signIn"), () => router.push("/sign-in"))}</View>;
+}
+
+const styles = StyleSheet.create({
+  links: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center" },
+  link: { minHeight: SIZE.target, paddingHorizontal: SPACE.md, justifyContent: "center" },
+});
