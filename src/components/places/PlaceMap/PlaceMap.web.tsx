@@ -1,0 +1,1 @@
+export { Sketch as PlaceMap } from "./Sketch";

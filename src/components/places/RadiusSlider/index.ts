@@ -1,0 +1,1 @@
+export { RadiusSlider } from "./RadiusSlider";
