@@ -4,16 +4,10 @@ import { declareRecord, id, instant, type Declared } from "../declare";
 
 export const linkCards = declareRecord(
   {
-    content: {
-      noteId: id,
-      url: v.pipe(v.string(), v.regex(/^https?:\/\//i)),
-      title: v.nullable(v.string()),
-      imageKey: v.nullable(id),
-      siteName: v.nullable(v.string()),
-      createdAt: instant,
-    },
+    content: { noteId: id, url: v.pipe(v.string(), v.regex(/^https?:\/\//i)), createdAt: instant },
+    preview: { title: v.nullable(v.string()), imageKey: v.nullable(id), siteName: v.nullable(v.string()) },
   },
-  { parent: "noteId", media: (card) => [card.imageKey] }
+  { parent: "noteId", derived: ["preview"], media: (card) => [card.imageKey] }
 );
 
 export type LinkCard = Declared<typeof linkCards>;

@@ -1,0 +1,122 @@
+import { StatusBar } from "expo-status-bar";
+import { Fragment, useEffect, useState, type ReactElement } from "react";
+import { Platform, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, KeyboardController } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { paperColor } from "@/constants/noteColors";
+import { PALETTES, RADIUS, SIZE, SPACE } from "@/constants/theme";
+import { PageLink } from "@/editor/PageLink";
+import { useAppSelector } from "@/hooks/store";
+import { useIsWide } from "@/hooks/useIsWide";
+import { t } from "@/libs/i18n";
+import { selectStage } from "@/store/editor/stage";
+
+import { NoteAttachments } from "../attachments/NoteAttachments";
+import { NoteLinks } from "../links/NoteLinks";
+import { goBack } from "../navigation/goBack";
+import { Scrim } from "../ui/Scrim";
+import { EditorHeader } from "./EditorHeader";
+import { EditorSheet, type SheetName } from "./EditorSheet";
+import { NoteBackground } from "./NoteBackground";
+import { NoteHead, NoteWarning } from "./NoteHead";
+import { NoteScroll } from "./NoteScroll";
+import { Toolbar } from "./toolbar/Toolbar";
+import { useOpenEditor } from "./useOpenEditor";
+import { usePageRequests } from "./usePageRequests";
+
+/** The Note Editor. Only its page outlives a visit: all that shows a note is mounted afresh for each. */
+export function NoteEditor(): ReactElement {
+  const stage = useAppSelector(selectStage);
+  const [page] = useState(() => new PageLink());
+  const editor = useOpenEditor(page, stage);
+  const [sheet, setSheet] = useState<SheetName>();
+  const [covered, setCovered] = useState(64);
+  const insets = useSafeAreaInsets();
+  const wide = useIsWide();
+
+  const note = editor?.note;
+  const shown = editor !== undefined && stage.inFront;
+  if (sheet && !shown) setSheet(undefined);
+
+  usePageRequests(page, shown ? editor : undefined);
+
+  useEffect(() => {
+    if (!shown) return;
+    // On a phone a caret brings the keyboard, which would cover half of a note that was opened to be read.
+    if (Platform.OS === "web" && !stage.isNew) page.focus();
+    return () => void KeyboardController.dismiss();
+  }, [page, shown, stage.isNew]);
+
+  function openSheet(name: SheetName): void {
+    void KeyboardController.dismiss();
+    setSheet(name);
+  }
+
+  return (
+    <View aria-hidden={!shown} style={[StyleSheet.absoluteFill, !shown && styles.waiting]}>
+      {wide && shown && <Scrim onPress={goBack} />}
+      {!wide && shown && <StatusBar style="dark" />}
+      <KeyboardAvoidingView behavior="padding" enabled={shown} keyboardVerticalOffset={-insets.bottom} style={styles.room}>
+        <View
+          role={shown ? "main" : undefined}
+          aria-label={shown ? t("editor.name") : undefined}
+          onAccessibilityEscape={goBack}
+          style={[
+            styles.paper,
+            { backgroundColor: note && paperColor(note.bgValue) },
+            wide
+              ? [styles.panel, { marginTop: insets.top + SPACE.xl, marginBottom: insets.bottom + SPACE.xl }]
+              : { paddingTop: insets.top, paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
+          ]}
+        >
+          {note && <NoteBackground bgType={note.bgType} bgValue={note.bgValue} />}
+          {shown && <EditorHeader editor={editor} onSheet={openSheet} />}
+          <View style={styles.warning}>{shown && <NoteWarning editor={editor} />}</View>
+          <View style={styles.paper}>
+            <NoteScroll
+              page={page}
+              noteId={note?.id}
+              shown={shown}
+              covered={covered}
+              above={shown && <NoteHead editor={editor} isNew={stage.isNew} />}
+              below={
+                shown && (
+                  <Fragment key={editor.note.id}>
+                    <NoteAttachments noteId={editor.note.id} />
+                    <NoteLinks noteId={editor.note.id} />
+                  </Fragment>
+                )
+              }
+            />
+            {shown && <Toolbar editor={editor} onSheet={openSheet} onCover={setCovered} />}
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+      {shown && sheet && (
+        <EditorSheet
+          name={sheet}
+          editor={editor}
+          onSheet={openSheet}
+          onClose={() => setSheet((open) => (open === sheet ? undefined : open))}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Out of sight, but laid out and drawing, so that the page is ready and holds no picture of the last note.
+  waiting: { opacity: 0, zIndex: -1, pointerEvents: "none" },
+  room: { flex: 1, pointerEvents: "box-none" },
+  paper: { flex: 1 },
+  panel: {
+    width: SIZE.column,
+    alignSelf: "center",
+    paddingHorizontal: SPACE.sm,
+    borderRadius: RADIUS.sheet,
+    overflow: "hidden",
+    boxShadow: PALETTES.night.shadow,
+  },
+  warning: { paddingHorizontal: SPACE.lg },
+});

@@ -1,0 +1,102 @@
+import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { SPACE } from "@/constants/theme";
+import type { PageLink } from "@/editor/PageLink";
+
+import { PageFrame } from "./PageFrame";
+import { usePageMessages } from "./usePageMessages";
+
+/** The frame reaches this far under what follows it, so that a new line has room before the frame has grown. */
+const SLACK = 64;
+
+/** Up to this height the frame is as tall as its text and the whole note scrolls as one. Taller text scrolls by itself. */
+const TALLEST_FRAME = Platform.OS === "web" ? 8_000_000 : 12_000;
+
+interface Props {
+  page: PageLink;
+  noteId: string | undefined;
+  shown: boolean;
+  /** How much of the foot the toolbar covers. */
+  covered: number;
+  above: ReactNode;
+  below: ReactNode;
+}
+
+/** A note from its title to its last attachment, with the page in between. It keeps the caret in view. */
+export function NoteScroll({ page, noteId, shown, covered, above, below }: Props): ReactElement {
+  const scroll = useRef<ScrollView>(null);
+  const place = useRef({ offset: 0, frameTop: 0 });
+  /** Where the caret is in the frame, for as long as it is to be kept in view. */
+  const caret = useRef<{ top: number; bottom: number }>(undefined);
+  const [room, setRoom] = useState(useWindowDimensions().height);
+  const [text, setText] = useState<{ noteId?: string; height: number }>();
+
+  const textHeight = text && text.noteId === noteId ? text.height : room;
+  const scrolls = textHeight > TALLEST_FRAME;
+  const frame = scrolls ? { height: room - covered - SLACK } : { height: textHeight + SLACK, marginBottom: -SLACK };
+
+  /** The nearest offset at which the caret is clear of the header and the toolbar. */
+  function offsetForCaret(): number {
+    const { offset, frameTop } = place.current;
+    const span = caret.current && (scrolls ? { top: 0, bottom: frame.height } : caret.current);
+    if (!span) return offset;
+    return Math.max(Math.min(offset, frameTop + span.top - SPACE.sm), frameTop + span.bottom + SPACE.sm + covered - room, 0);
+  }
+
+  function revealCaret(): void {
+    const y = offsetForCaret();
+    if (y !== place.current.offset) scroll.current?.scrollTo({ y, animated: false });
+  }
+
+  usePageMessages(page, (message) => {
+    if (message.type === "height") setText({ noteId, height: message.height });
+    if (message.type === "caret") {
+      caret.current = message.span ?? undefined;
+      revealCaret();
+    }
+  });
+
+  useLayoutEffect(() => {
+    caret.current = undefined;
+    if (place.current.offset > 0) scroll.current?.scrollTo({ y: 0, animated: false });
+  }, [noteId]);
+
+  return (
+    <ScrollView
+      ref={scroll}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
+      scrollEventThrottle={32}
+      onScroll={({ nativeEvent }) => (place.current.offset = nativeEvent.contentOffset.y)}
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
+      onContentSizeChange={revealCaret}
+      contentContainerStyle={styles.content}
+    >
+      <View onLayout={({ nativeEvent }) => (place.current.frameTop = nativeEvent.layout.height)} style={styles.above}>
+        {above}
+      </View>
+      <View style={frame}>
+        <PageFrame page={page} shown={shown} scrolls={scrolls} />
+      </View>
+      <View style={styles.below}>{below}</View>
+      <View
+        aria-hidden
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={(event) => {
+          // A browser would follow the touch with a click, which takes the keyboard away again.
+          event.preventDefault();
+          page.focus("end");
+        }}
+        style={[styles.rest, { minHeight: covered + SPACE.xl }]}
+      />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  above: { paddingHorizontal: SPACE.lg, gap: SPACE.xs },
+  below: { paddingHorizontal: SPACE.lg, marginTop: SPACE.md, gap: SPACE.md },
+  rest: { flexGrow: 1 },
+});

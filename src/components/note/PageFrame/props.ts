@@ -1,0 +1,9 @@
+import type { PageLink } from "@/editor/PageLink";
+
+export interface PageFrameProps {
+  page: PageLink;
+  /** False while the page waits, empty, for the next note. */
+  shown: boolean;
+  /** True when the frame is shorter than its text. */
+  scrolls: boolean;
+}

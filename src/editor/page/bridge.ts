@@ -1,0 +1,32 @@
+import type { HostMessage, PageMessage } from "../messages";
+
+const { ReactNativeWebView: webView } = window as { ReactNativeWebView?: { postMessage(json: string): void } };
+
+function post(json: string): void {
+  if (webView) webView.postMessage(json);
+  else parent.postMessage(json, "*");
+}
+
+export const tell = (message: PageMessage): void => post(JSON.stringify(message));
+
+const told = new Map<PageMessage["type"], string>();
+
+/** For state, which the app needs only when it has changed. */
+export function tellIfChanged(message: PageMessage): void {
+  const json = JSON.stringify(message);
+  if (told.get(message.type) !== json) post(json);
+  told.set(message.type, json);
+}
+
+export const forgetTold = (): void => told.clear();
+
+export function listen(listener: (message: HostMessage) => void): void {
+  // Android's WebView fires the event at the document, where only a capturing listener on the window hears it.
+  window.addEventListener(
+    "message",
+    ({ source, data }: MessageEvent<string>) => {
+      if (webView || source === parent) listener(JSON.parse(data) as HostMessage);
+    },
+    { capture: true }
+  );
+}

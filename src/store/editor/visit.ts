@@ -1,0 +1,57 @@
+import { Refusal } from "@/domain/refusal";
+import type { PageLink } from "@/editor/PageLink";
+
+import { attachmentsSettled } from "../attachments/attach";
+import { reportFailure } from "../feedback/report";
+import { keepPendingVersions } from "../history/keep";
+import type { AppThunk } from "../root";
+import { timelineEntered } from "../undo/slice";
+import { draftsOf } from "./drafts";
+import { EditorSession, type SessionView } from "./EditorSession";
+
+export interface Visit {
+  /** Undefined if there is no such note. */
+  opened: Promise<EditorSession | undefined>;
+  /** Resolves once all is stored. */
+  leave(): Promise<void>;
+}
+
+/** When each page is free for the next note. Until then, what it says belongs to the note before. */
+const vacated = new WeakMap<PageLink, Promise<unknown>>();
+
+/** Opens a note in the editor's page. */
+export const visitNote =
+  (page: PageLink, noteId: string, isNew: boolean, onView: (view: SessionView) => void): AppThunk<Visit> =>
+  (dispatch, getState, services) => {
+    const drafts = draftsOf(services);
+
+    async function open(): Promise<EditorSession | undefined> {
+      await vacated.get(page);
+      const found = await drafts.open(noteId, isNew);
+      if (!found) return undefined;
+      dispatch(timelineEntered("editor"));
+      return new EditorSession({ dispatch, getState, services, page }, found.draft, found.stored, onView);
+    }
+    const opened = open();
+
+    async function vacate(): Promise<EditorSession | undefined> {
+      const session = await opened.catch(() => undefined);
+      await session?.end();
+      dispatch(timelineEntered("library"));
+      return session;
+    }
+
+    async function leave(): Promise<void> {
+      const vacating = vacate();
+      vacated.set(page, vacating);
+      const session = await vacating;
+      if (!session) return;
+      void session.draft.flush();
+      await dispatch(attachmentsSettled(noteId));
+      await drafts.close(noteId);
+      if (session.draft.unsaved && session.draft.failure) throw new Refusal("editor.stillUnsaved");
+      await dispatch(keepPendingVersions());
+    }
+
+    return { opened, leave: () => leave().catch((error: unknown) => void dispatch(reportFailure(error))) };
+  };
