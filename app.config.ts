@@ -5,6 +5,9 @@ import { version } from "./package.json";
 const development = process.env.CORKBELL_VARIANT === "development";
 const identifier = development ? "app.corkbell.dev" : "app.corkbell";
 
+/** Without it, Android draws a plan of the place instead of a map. */
+const androidMapKey = process.env.CORKBELL_ANDROID_MAP_KEY;
+
 const NAVY = "#050F33";
 const asset = (name: string): string => `./src/assets/${name}.png`;
 
@@ -47,8 +50,22 @@ const config: ExpoConfig = {
         remindersPermission: false,
       },
     ],
+    ["react-native-maps", { androidGoogleMapsApiKey: androidMapKey }],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission: "Corkbell uses your position to set a reminder where you are.",
+        locationAlwaysAndWhenInUsePermission:
+          "Corkbell rings a note when you arrive at or leave its place, also while the app is closed. Where you go stays on this device.",
+        locationAlwaysPermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: false,
+      },
+    ],
     ["expo-local-authentication", { faceIDPermission: "Corkbell uses Face ID to open your locked notes." }],
   ],
+  extra: { hasAndroidMapKey: Boolean(androidMapKey) },
   experiments: { typedRoutes: true },
 };
 

@@ -1,4 +1,4 @@
-import type { ComponentType, ReactElement } from "react";
+import { memo, type ComponentType, type ReactElement } from "react";
 import Svg, { Path } from "react-native-svg";
 
 import { SIZE } from "@/constants/theme";
@@ -14,7 +14,7 @@ export interface GlyphProps {
 /** A Heroicons outline icon, or one of ours in the same style. */
 export type Glyph = ComponentType<GlyphProps>;
 
-export function Icon({
+export const Icon = memo(function Icon({
   glyph: Shape,
   size = SIZE.icon,
   color,
@@ -22,7 +22,7 @@ export function Icon({
 }: GlyphProps & { glyph: Glyph }): ReactElement {
   const palette = usePalette();
   return <Shape aria-hidden size={size} color={color ?? palette.text} strokeWidth={strokeWidth} />;
-}
+});
 
 /** Makes an icon that Heroicons lacks from a path on its 24-unit grid. */
 export function outlineGlyph(path: string): Glyph {
