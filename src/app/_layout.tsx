@@ -1,5 +1,6 @@
 import { Stack } from "expo-router";
 import type { ReactElement } from "react";
+import { Platform } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 
@@ -7,6 +8,7 @@ import { Reminders } from "@/components/alarms/ringing/Reminders";
 import { RecoveryScreen } from "@/components/feedback/Interruption";
 import { NoticeBar } from "@/components/feedback/NoticeBar";
 import { LockHost } from "@/components/lock/LockHost";
+import { EditorHost } from "@/components/note/EditorHost";
 import { AppProvider } from "@/providers/AppProvider";
 import { ThemeProvider } from "@/providers/ThemeProvider";
 
@@ -14,6 +16,13 @@ import { ThemeProvider } from "@/providers/ThemeProvider";
 export const unstable_settings = { anchor: "index" };
 
 const RAIL_ROUTES = ["boards", "favourites", "tags", "places", "trash"];
+
+// The canvas stays under the editor. On iOS a modal route would cover the editor itself, and every sheet.
+const NOTE_ROUTE = {
+  animation: "none",
+  gestureEnabled: false,
+  presentation: Platform.OS === "ios" ? "card" : "transparentModal",
+} as const;
 
 export function ErrorBoundary(): ReactElement {
   return (
@@ -33,7 +42,9 @@ export default function RootLayout(): ReactElement {
             {RAIL_ROUTES.map((name) => (
               <Stack.Screen key={name} name={name} options={{ animation: "fade" }} />
             ))}
+            <Stack.Screen name="note/[id]" options={NOTE_ROUTE} />
           </Stack>
+          <EditorHost />
           <NoticeBar />
           <Reminders />
           <LockHost />

@@ -2,20 +2,21 @@ import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { useEffect, type ReactElement, type ReactNode } from "react";
 import { useColorScheme } from "react-native";
-import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider, type MD3Theme } from "react-native-paper";
+import { configureFonts, DefaultTheme, PaperProvider } from "react-native-paper";
 
 import { FONT, PALETTES, type Palette } from "@/constants/theme";
 import type { AppTheme } from "@/hooks/usePalette";
 import type { ThemeChoice } from "@/store/settings/settings";
 
-function paperTheme(base: MD3Theme, palette: Palette): AppTheme {
-  const { ground, surface, raised, line, text, muted, accent, onAccent, danger, onDanger, scrim } = palette;
+function paperTheme(palette: Palette, dark: boolean): AppTheme {
+  const { ground, surface, raised, text, muted, accent, onAccent, danger, onDanger, scrim } = palette;
   return {
-    ...base,
+    ...DefaultTheme,
+    dark,
     palette,
     fonts: configureFonts({ config: { fontFamily: FONT.regular } }),
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary: accent,
       onPrimary: onAccent,
       primaryContainer: accent,
@@ -31,7 +32,7 @@ function paperTheme(base: MD3Theme, palette: Palette): AppTheme {
       surfaceVariant: raised,
       onSurfaceVariant: muted,
       outline: muted,
-      outlineVariant: line,
+      outlineVariant: raised,
       error: danger,
       onError: onDanger,
       backdrop: scrim,
@@ -40,7 +41,7 @@ function paperTheme(base: MD3Theme, palette: Palette): AppTheme {
   };
 }
 
-const THEMES = { night: paperTheme(MD3DarkTheme, PALETTES.night), day: paperTheme(MD3LightTheme, PALETTES.day) };
+const THEMES = { night: paperTheme(PALETTES.night, true), day: paperTheme(PALETTES.day, false) };
 
 export function ThemeProvider({ choice, children }: { choice: ThemeChoice; children: ReactNode }): ReactElement {
   const system = useColorScheme() === "dark" ? "night" : "day";

@@ -1,6 +1,6 @@
 import { useIsFocused } from "expo-router";
 import type { ReactElement } from "react";
-import { StyleSheet, View, type ViewProps } from "react-native";
+import { Platform, StyleSheet, View, type ViewProps } from "react-native";
 
 import { ScreenShown } from "@/hooks/useLibraryQuery";
 import { usePalette } from "@/hooks/usePalette";
@@ -8,9 +8,12 @@ import { usePalette } from "@/hooks/usePalette";
 /** The root of every route. */
 export function Ground({ style, ...props }: ViewProps): ReactElement {
   const palette = usePalette();
+  const shown = useIsFocused();
+  // In a browser a covered screen may still be drawn, and the keyboard must not reach it.
+  const covered = Platform.select({ web: { inert: !shown, "aria-hidden": !shown } });
   return (
-    <ScreenShown value={useIsFocused()}>
-      <View role="main" {...props} style={[styles.ground, { backgroundColor: palette.ground }, style]} />
+    <ScreenShown value={shown}>
+      <View role="main" {...covered} {...props} style={[styles.ground, { backgroundColor: palette.ground }, style]} />
     </ScreenShown>
   );
 }

@@ -5,8 +5,8 @@ import type { AppThunk } from "@/store/root";
 
 /** Opens a note from a list or a reminder, with the canvas left on its card. The note's route asks for the lock. */
 export const openNote =
-  (noteId: string): AppThunk =>
+  (noteId: string, { isNew = false } = {}): AppThunk =>
   async (dispatch) => {
     await dispatch(revealNote(noteId));
-    router.navigate(`/note/${noteId}`);
+    router.navigate(`/note/${noteId}${isNew ? "?new=1" : ""}`);
   };

@@ -1,5 +1,6 @@
 import { Children, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { Divider } from "react-native-paper";
 
 import { RADIUS, SPACE } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
@@ -18,7 +19,8 @@ export function Group({ title, children }: { title?: string; children: ReactNode
       )}
       <View style={[styles.rows, { backgroundColor: palette.surface }]}>
         {Children.toArray(children).map((row, index) => (
-          <View key={(row as ReactElement).key} style={index > 0 && [styles.divided, { borderColor: palette.raised }]}>
+          <View key={(row as ReactElement).key}>
+            {index > 0 && <Divider bold />}
             {row}
           </View>
         ))}
@@ -31,5 +33,4 @@ const styles = StyleSheet.create({
   group: { gap: 6 },
   title: { paddingHorizontal: SPACE.xs },
   rows: { borderRadius: RADIUS.bar, paddingHorizontal: 14 },
-  divided: { borderTopWidth: 1 },
 });
