@@ -6,7 +6,17 @@ import { t } from "@/libs/i18n";
 
 import { commit } from "../commit";
 import type { AppThunk } from "../root";
+import { fetchVersions } from "../sync/link";
 import { keepPendingVersions } from "./keep";
+
+/** For opening a note's History: the note as it stands is listed too, and what other devices kept is fetched at once. */
+export const completeHistory =
+  (noteId: string): AppThunk =>
+  async (dispatch, _getState, { library }) => {
+    await dispatch(keepPendingVersions());
+    await library.write("upkeep", (tx) => keepVersions(tx, [noteId]));
+    await dispatch(fetchVersions(noteId));
+  };
 
 /** Makes a version the note's current content, which is then listed as a new version. */
 export const restoreVersion =

@@ -5,6 +5,7 @@ export default `
     id TEXT NOT NULL,
     rev INTEGER NOT NULL,
     stamps TEXT NOT NULL,
+    seen TEXT NOT NULL,
     parent_id TEXT,
     blobs TEXT,
     synced_at REAL,
@@ -13,7 +14,12 @@ export default `
   CREATE INDEX sync_bases_with_blobs ON sync_bases (blobs) WHERE blobs IS NOT NULL;
 
   -- Documents that lie behind the cursor and must be read again.
-  CREATE TABLE sync_wanted (type TEXT NOT NULL, id TEXT NOT NULL, PRIMARY KEY (type, id)) WITHOUT ROWID;
+  CREATE TABLE sync_wanted (
+    type TEXT NOT NULL,
+    id TEXT NOT NULL,
+    unreadable INTEGER NOT NULL,
+    PRIMARY KEY (type, id)
+  ) WITHOUT ROWID;
 
   -- The files and large values that the server holds in chunks.
   CREATE TABLE sync_blobs (

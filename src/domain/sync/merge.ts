@@ -1,0 +1,104 @@
+import { mapValues, pick } from "es-toolkit/object";
+import { isEqual } from "es-toolkit/predicate";
+
+import {
+  declarationOf,
+  nextStamp,
+  stampDevice,
+  type Author,
+  type Entry,
+  type Fields,
+  type RecordType,
+  type Stamp,
+  type Stamps,
+} from "../records";
+import { hasSeen, type Seen } from "./seen";
+
+/** Two copies of a record, of which the local one has a change that is not known to be on the server. */
+export interface Copies {
+  local: Entry;
+  remote: Entry;
+  /** The stamps of the copy last seen from the server. Empty if there was none. */
+  base: Stamps;
+  seen: Seen;
+}
+
+export interface Merged {
+  entry: Entry;
+  /** The copy whose writing lost, and must become a version. */
+  loser?: Entry;
+}
+
+/** A copy, with the groups that changed without the other side's knowledge. */
+interface Side {
+  entry: Entry;
+  value: Fields | null;
+  changed: string[];
+}
+
+/** What a person wrote or drew, and so is never dropped. These fields lie in the group `content`. */
+const WRITING: Partial<Record<RecordType, string[]>> = { notes: ["title", "body"], drawings: ["shapes"] };
+
+export function differInWriting(one: Entry, other: Entry): boolean {
+  const fields = WRITING[one.type] ?? [];
+  return !isEqual(pick(one.value as Fields, fields), pick(other.value as Fields, fields));
+}
+
+function sideOf(entry: Entry, base: Stamps, isKnown: (stamp: Stamp) => boolean): Side {
+  const changed = Object.entries(entry.stamps).filter(([group, stamp]) => stamp !== base[group] && !isKnown(stamp));
+  return { entry, value: entry.value, changed: changed.map(([group]) => group) };
+}
+
+/** `winner` with each stamp above those of the copy that it beat, so that no third device decides otherwise. */
+function raisedAbove(winner: Entry, beaten: Entry, author: Author): Entry {
+  const raised = nextStamp({ ...winner.stamps, ...beaten.stamps }, author);
+  const isAbove = (stamp: Stamp): boolean => Object.values(beaten.stamps).every((other) => stamp > other);
+  return { ...winner, stamps: mapValues(winner.stamps, (stamp) => (isAbove(stamp) ? stamp : raised)) };
+}
+
+/** A new conflict badge stands for a text that exists only as a version. */
+const raisedBadge = ({ value, changed }: Side): boolean => changed.includes("conflict") && Boolean(value?.conflictVersionId);
+
+/** New writing outlives a deletion that did not see it, and so does a record written afresh. A move or a pin does not. */
+function outlivesDeletion(side: Side): boolean {
+  const { entry, changed } = side;
+  const wrote = entry.type in WRITING && changed.includes("content");
+  return wrote || raisedBadge(side) || changed.length === Object.keys(entry.stamps).length;
+}
+
+/** The later stamp takes each group. Fields and groups that this release does not know stay as the server has them. */
+function mergeGroups(mine: Side, theirs: Side, author: Author): Merged {
+  const [local, remote] = [mine.entry, theirs.entry];
+  const isLater = (group: string): boolean => (local.stamps[group] ?? "") > (remote.stamps[group] ?? "");
+  const value = { ...theirs.value };
+  const stamps = { ...remote.stamps };
+  for (const [group, fields] of Object.entries(declarationOf(local.type).groups)) {
+    if (!isLater(group)) continue;
+    Object.assign(value, pick(mine.value as Fields, fields));
+    Object.assign(stamps, pick(local.stamps, [group]));
+  }
+  if (raisedBadge(mine) && value.conflictVersionId !== mine.value?.conflictVersionId) {
+    value.conflictVersionId = mine.value?.conflictVersionId;
+    stamps.conflict = nextStamp(stamps, author);
+  }
+
+  const entry = { ...remote, value, stamps } as Entry;
+  const bothWrote = [mine, theirs].every(({ changed }) => changed.includes("content")) && differInWriting(local, remote);
+  return bothWrote ? { entry, loser: isLater("content") ? remote : local } : { entry };
+}
+
+/** Settles a record three-way. */
+export function merge({ local, remote, base, seen }: Copies, author: Author): Merged {
+  const mine = sideOf(local, base, (stamp) => hasSeen(seen, stamp));
+  const theirs = sideOf(remote, base, (stamp) => stampDevice(stamp) === author.deviceId);
+  const choose = (localWins: boolean): Merged => ({ entry: localWins ? raisedAbove(local, remote, author) : remote });
+
+  if (!remote.value) return choose(local.value !== null && outlivesDeletion(mine));
+  if (!local.value) return choose(!outlivesDeletion(theirs));
+  if (declarationOf(local.type).archive) return choose(false);
+
+  // Signing in never replaces the account's passcode, and an account with none takes this device's.
+  const joining = Object.keys(base).length === 0 && theirs.changed.length > 0;
+  if (joining && remote.type === "settings" && remote.id === "passcodeHash") return choose(remote.value.value === null);
+  return mergeGroups(mine, theirs, author);
+}

@@ -1,0 +1,49 @@
+import { selectJson, type Reader } from "../database";
+import { LAST_SYNC } from "./ownership";
+
+/** An edit and its version are one change to the user, so versions count only when nothing else waits. */
+const WAITING = `coalesce(nullif((SELECT count(*) FROM outbox WHERE type != 'versions'), 0), (SELECT count(*) FROM outbox))`;
+
+export interface Backlog {
+  /** Changes that the server has not had. */
+  waiting: number;
+  /** Documents that this release could not read. */
+  unread: number;
+  lastSyncAt: number | null;
+}
+
+export async function readBacklog(reader: Reader): Promise<Backlog> {
+  const [backlog] = await reader.select<Backlog>(
+    `SELECT ${WAITING} AS waiting, (SELECT count(*) FROM sync_wanted WHERE unreadable) AS unread,
+       (SELECT CAST(value AS REAL) FROM device_state WHERE key = ?) AS lastSyncAt`,
+    LAST_SYNC
+  );
+  return backlog as Backlog;
+}
+
+export interface HeldOnlyHere {
+  /** All the notes on this device, synced or not. */
+  notes: number;
+  changes: number;
+  /** The titles of a few of the notes with unsent changes. */
+  titles: string[];
+  /** The names of the files that the server lacks. */
+  files: string[];
+}
+
+export async function readUnsynced(reader: Reader, fileKeysHere: readonly string[]): Promise<HeldOnlyHere> {
+  const [held] = await selectJson<HeldOnlyHere>(
+    reader,
+    `SELECT json_object(
+       'notes', (SELECT count(*) FROM faces),
+       'changes', ${WAITING},
+       'titles', (SELECT json_group_array(title) FROM (
+         SELECT face ->> 'title' AS title FROM faces
+         WHERE id IN (SELECT iif(type = 'notes', id, parent_id) FROM outbox JOIN records USING (type, id)) LIMIT 5)),
+       'files', (SELECT json_group_array(DISTINCT data ->> 'name') FROM refs JOIN records USING (type, id)
+         WHERE type = 'attachments' AND target IN (SELECT value FROM json_each(?) EXCEPT SELECT key FROM sync_blobs WHERE whole))
+     ) AS json`,
+    JSON.stringify(fileKeysHere)
+  );
+  return held as HeldOnlyHere;
+}

@@ -1,0 +1,48 @@
+import { partition, uniqBy } from "es-toolkit/array";
+
+import { keyOf } from "@/domain/records";
+
+import type { Transaction } from "../database";
+import type { Channel } from "./channel";
+import { unpack } from "./documents";
+import { readQueuedHolders, readStandings, readWanted, removeFrom, saveBases, want } from "./ledger";
+import type { RecordDocument } from "./remote";
+import { settle, type Arrival } from "./settle";
+
+/** A part's tombstone may come before its note's. If that note has unsent text, it must be settled first to keep the part. */
+async function fetchHoldersAtRisk(channel: Channel, documents: readonly RecordDocument[]): Promise<RecordDocument[]> {
+  const tombstones = documents.filter(({ data }) => data === null);
+  const holders = tombstones.length > 0 ? await channel.read((reader) => readQueuedHolders(reader, tombstones)) : [];
+  return holders.length > 0 ? channel.remote.fetch(holders) : [];
+}
+
+/** Takes in documents, in any order and as often as they come. `alongside` runs in the transaction that stores them. */
+export async function receive(
+  channel: Channel,
+  documents: readonly RecordDocument[],
+  alongside?: (tx: Transaction) => Promise<void>
+): Promise<void> {
+  const standingOf = await channel.read((reader) => readStandings(reader, documents));
+  const [news, known] = partition(documents, (document) => document.rev > standingOf(document).rev);
+
+  const arrivals: Arrival[] = [];
+  const unreadable: RecordDocument[] = [];
+  for (const document of uniqBy([...(await fetchHoldersAtRisk(channel, news)), ...news], keyOf)) {
+    const remote = await unpack(channel, document);
+    if (remote) arrivals.push({ document, remote });
+    else unreadable.push(document);
+  }
+
+  await channel.write(async (tx) => {
+    await alongside?.(tx);
+    for (const some of partition(arrivals, ({ remote }) => remote.type === "notes")) await settle(tx, some);
+    await saveBases(tx, [...known, ...arrivals.map(({ document }) => document)]);
+    await removeFrom(tx, "sync_wanted", news);
+    await want(tx, unreadable, { unreadable: true });
+  });
+}
+
+export async function receiveWanted(channel: Channel, which: { unreadable: boolean }): Promise<void> {
+  const keys = await channel.read((reader) => readWanted(reader, which));
+  if (keys.length > 0) await receive(channel, await channel.remote.fetch(keys), (tx) => removeFrom(tx, "sync_wanted", keys));
+}

@@ -1,0 +1,79 @@
+import { isEqual } from "es-toolkit/predicate";
+
+import { keyOf, parentIdOf, stampDevice, type Entry } from "@/domain/records";
+import { differInWriting, merge, type Merged } from "@/domain/sync/merge";
+
+import type { Transaction } from "../database";
+import { keepLosingCopy, keepVersions } from "../database/history";
+import { readQueuedErasures, readStandings, removeFrom, want } from "./ledger";
+import type { RecordDocument } from "./remote";
+
+export interface Arrival {
+  document: RecordDocument;
+  remote: Entry;
+}
+
+interface Settled extends Merged {
+  local: Entry | undefined;
+  remote: Entry;
+  /** This device had a change of its own waiting. */
+  queued: boolean;
+}
+
+const idsOf = (settled: readonly Settled[]): string[] => settled.map(({ entry }) => entry.id);
+
+async function decide(tx: Transaction, arrivals: readonly Arrival[]): Promise<Settled[]> {
+  const documents = arrivals.map(({ document }) => document);
+  const standingOf = await readStandings(tx, documents);
+  const stored = new Map((await tx.entries(documents)).map((entry) => [keyOf(entry), entry]));
+  return arrivals.flatMap(({ document, remote }) => {
+    const { rev, base, queued } = standingOf(document);
+    if (document.rev <= rev) return [];
+    const local = stored.get(keyOf(remote));
+    const merged = local && queued ? merge({ local, remote, base, seen: document.seen }, tx.author) : { entry: remote };
+    return [{ ...merged, local, remote, queued }];
+  });
+}
+
+/** A note that outlives a deletion from elsewhere keeps all that it holds here, as a fresh change. */
+async function holdOnToParts(tx: Transaction, noteIds: readonly string[]): Promise<void> {
+  await tx.apply(await tx.entries(await tx.dependents(noteIds)), { fresh: true });
+}
+
+/** A note that comes back after being deleted here takes back what the server still has of its parts. */
+async function takeBackParts(tx: Transaction, noteIds: readonly string[]): Promise<void> {
+  if (noteIds.length === 0) return;
+  const parts = await readQueuedErasures(tx, noteIds);
+  await removeFrom(tx, "outbox", parts);
+  await removeFrom(tx, "sync_bases", parts);
+  await want(tx, parts, { unreadable: false });
+}
+
+/** Stores records from the server, merged with the changes that wait here, and keeps every text that they replace. */
+export async function settle(tx: Transaction, arrivals: readonly Arrival[]): Promise<void> {
+  if (arrivals.length === 0) return;
+  const all = await decide(tx, arrivals);
+  const notes = all.filter(({ entry }) => entry.type === "notes" && entry.value);
+
+  // Each device keeps its own text. Keeping another's would make a version of every pause in its typing.
+  const replacesOwnText = ({ local, entry }: Settled): boolean =>
+    Boolean(local?.value && stampDevice(local.stamps.content ?? "") === tx.author.deviceId && differInWriting(local, entry));
+  await keepVersions(tx, idsOf(notes.filter(replacesOwnText)));
+
+  const entriesWhere = (holds: (one: Settled) => boolean): Entry[] => all.filter(holds).map(({ entry }) => entry);
+  const changed = entriesWhere(({ entry, local }) => !isEqual(entry.stamps, local?.stamps));
+  const agreed = entriesWhere(({ entry, remote, queued }) => queued && isEqual(entry.stamps, remote.stamps));
+  await tx.put(changed, { queue: false });
+  await removeFrom(tx, "outbox", agreed);
+
+  for (const { loser } of all) {
+    if (loser) await keepLosingCopy(tx, loser.type === "notes" ? loser.id : (parentIdOf(loser.type, loser.value) ?? ""), loser);
+  }
+
+  const deletedThere = notes.filter(({ remote }) => !remote.value);
+  const deletedHere = notes.filter(({ local }) => local?.value === null);
+  const recovered = idsOf([...deletedThere, ...deletedHere.filter(({ queued }) => queued)]);
+  await holdOnToParts(tx, idsOf(deletedThere));
+  await takeBackParts(tx, idsOf(deletedHere));
+  await tx.update("notes", recovered, { deletedAt: null });
+}
