@@ -1,9 +1,10 @@
 import { refreshAlarms } from "./alarms/watch";
 import { reconcilePlaces } from "./places/reconcile";
 import type { AppThunk } from "./root";
+import { syncInBackground } from "./sync/watch";
 
 /** In order: what other devices changed comes in before the reminders are brought up to date. */
-const STEPS: (() => AppThunk<Promise<unknown>>)[] = [refreshAlarms, reconcilePlaces];
+const STEPS: (() => AppThunk<Promise<unknown>>)[] = [syncInBackground, refreshAlarms, reconcilePlaces];
 
 /** What a closed phone does when the system wakes the app. A step that fails does not hold up the next. */
 export const refreshInBackground = (): AppThunk<Promise<boolean>> => async (dispatch) => {

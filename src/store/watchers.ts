@@ -1,11 +1,23 @@
 import { watchAlarms } from "./alarms/watch";
+import { watchPurchases } from "./billing/watch";
 import { watchDrafts } from "./editor/drafts";
+import { watchHistory } from "./history/keep";
 import { watchLock } from "./lock/gate";
 import { watchPlaces } from "./places/watch";
 import type { Watcher } from "./root";
+import { watchSync } from "./sync/watch";
 import { watchTrash } from "./trash/watch";
 
-const WATCHERS: Watcher[] = [watchDrafts, watchLock, watchTrash, watchAlarms, watchPlaces];
+const WATCHERS: Watcher[] = [
+  watchDrafts,
+  watchLock,
+  watchTrash,
+  watchAlarms,
+  watchPlaces,
+  watchHistory,
+  watchSync,
+  watchPurchases,
+];
 
 /** Starts all that goes on while the app is open. */
 export const watchEverything: Watcher = (dispatch) => {

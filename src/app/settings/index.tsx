@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { InformationCircleIcon } from "react-native-heroicons/outline";
 
 import { RemindersRow } from "@/components/alarms/RemindersRow";
+import { RemoveAdsRow, RestorePurchaseRow } from "@/components/billing/PurchaseRows";
 import { PasscodeRow } from "@/components/lock/PasscodeRow";
 import { Screen } from "@/components/navigation/Screen";
 import { DefaultColorRow } from "@/components/settings/DefaultColorRow";
@@ -22,6 +23,8 @@ export default function SettingsRoute(): ReactElement {
         <PasscodeRow />
       </Group>
       <Group title={t("common.appName")}>
+        <RemoveAdsRow />
+        <RestorePurchaseRow />
         <Row
           chevron
           icon={InformationCircleIcon}

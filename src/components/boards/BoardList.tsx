@@ -11,6 +11,7 @@ import { createBoard, moveBoard } from "@/store/boards/actions";
 import { selectBoards, selectCurrentBoard } from "@/store/boards/selectors";
 import { openBoard } from "@/store/openBoard/load";
 
+import { AdSlot } from "../billing/AdSlot";
 import { goToCanvas } from "../navigation/goBack";
 import { SearchLink } from "../search/SearchField";
 import { Button } from "../ui/Button";
@@ -56,6 +57,7 @@ export function BoardList({ besideCanvas = false }: { besideCanvas?: boolean }):
         ListFooterComponent={
           <View style={styles.footer}>
             {besideCanvas && <Button kind="quiet" icon={PlusIcon} label={t("boards.new")} onPress={() => setCreating(true)} />}
+            <AdSlot place="boards" />
           </View>
         }
       />
