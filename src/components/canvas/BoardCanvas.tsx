@@ -1,64 +1,91 @@
-import type { ReactElement } from "react";
+import { useLayoutEffect, useMemo, useRef, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { PencilSquareIcon } from "react-native-heroicons/outline";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { paperColor } from "@/constants/noteColors";
-import { RADIUS } from "@/constants/theme";
-import { layOutCard } from "@/domain/canvas/cardLayout";
-import { boundsOf, centreOf } from "@/domain/canvas/geometry";
+import type { Size } from "@/domain/canvas/geometry";
 import type { Board } from "@/domain/records";
 import { useAction, useAppSelector } from "@/hooks/store";
+import { useSubmit } from "@/hooks/useSubmit";
 import { t } from "@/libs/i18n";
-import { createNote } from "@/store/notes/actions";
+import { selectBounds } from "@/store/canvas/content";
+import { selectIsChoosing } from "@/store/canvas/slice";
 
-import { openNote } from "../navigation/openNote";
-import { PlusButton } from "../ui/PlusButton";
-import { Touchable } from "../ui/Touchable";
+import { EmptyState } from "../ui/EmptyState";
+import { PLUS_CLEARANCE, PlusButton } from "../ui/PlusButton";
+import { BackToNotes } from "./bars/BackToNotes";
+import { TOP_CLEARANCE } from "./bars/Bar";
+import { ChoosingBars } from "./bars/ChoosingBars";
 import { TopBar } from "./bars/TopBar";
-import { CardWords } from "./card/CardWords";
-import { noteLabel } from "./noteLabel";
+import { ViewBar } from "./bars/ViewBar";
+import { useCamera } from "./camera/useCamera";
+import { writeNewNote } from "./input/intents";
+import { Keys } from "./input/Keys";
+import { Menus } from "./menus/Menus";
+import { NoteList } from "./NoteList";
+import { Surface } from "./surface/Surface";
 
-export function BoardCanvas({ board }: { board: Board }): ReactElement {
-  const faces = useAppSelector((state) => state.openBoard.faces).slice(0, 50);
+function OpenBoard({ boardId, width, height }: Size & { boardId: string }): ReactElement {
+  const insets = useSafeAreaInsets();
+  const bars = Math.max(insets.top + TOP_CLEARANCE, insets.bottom + PLUS_CLEARANCE);
+  const pilot = useCamera(
+    boardId,
+    useMemo(() => ({ width, height, bars }), [width, height, bars])
+  );
+  const listed = useAppSelector((state) => state.device.listView);
+  const isEmpty = useAppSelector((state) => (listed ? state.openBoard.faces.length === 0 : selectBounds(state) === null));
+  const choosing = useAppSelector(selectIsChoosing);
   const act = useAction();
-  const bounds = boundsOf(faces);
-  const centre = bounds ? centreOf(bounds) : { x: 0, y: 0 };
-
-  async function add(): Promise<void> {
-    const note = await act(createNote());
-    if (note) await act(openNote(note.id));
-  }
+  const adding = useSubmit(() => act(writeNewNote(pilot.aimed())));
 
   return (
-    <View style={styles.canvas}>
-      <View style={styles.world}>
-        {faces.map((face) => (
-          <Touchable
-            key={face.id}
-            aria-label={noteLabel(face)}
-            onPress={() => act(openNote(face.id))}
-            style={[
-              styles.card,
-              {
-                left: face.x - centre.x,
-                top: face.y - centre.y,
-                width: face.width,
-                height: face.height,
-                backgroundColor: paperColor(face.bgValue),
-              },
-            ]}
-          >
-            <CardWords face={face} layout={layOutCard(face)} density={1} />
-          </Touchable>
-        ))}
-      </View>
-      <TopBar name={board.name} />
-      <PlusButton label={t("canvas.newNote")} onPress={add} />
+    <>
+      {listed ? <NoteList /> : <Surface pilot={pilot} />}
+      {!listed && <BackToNotes pilot={pilot} boardId={boardId} />}
+      {isEmpty && (
+        <View style={styles.hint}>
+          <EmptyState
+            icon={PencilSquareIcon}
+            color="butter"
+            title={t("canvas.empty.title")}
+            message={t("canvas.empty.message")}
+          />
+        </View>
+      )}
+      {!choosing && <ViewBar pilot={pilot} listed={listed} />}
+      {!choosing && <PlusButton label={t("canvas.newNote")} onPress={adding.submit} />}
+      <Menus pilot={pilot} boardId={boardId} />
+      <Keys pilot={pilot} boardId={boardId} />
+    </>
+  );
+}
+
+export function BoardCanvas({ board }: { board: Board }): ReactElement {
+  const boardId = useAppSelector((state) => state.openBoard.boardId);
+  const choosing = useAppSelector(selectIsChoosing);
+  const canvas = useRef<View>(null);
+  const [size, setSize] = useState<Size | null>(null);
+
+  // A screen that another covers has no size in a browser. The canvas then keeps the one that it had.
+  const measured = ({ width, height }: Size): void =>
+    void (
+      width > 0 &&
+      height > 0 &&
+      setSize((last) => (last?.width === width && last.height === height ? last : { width, height }))
+    );
+  useLayoutEffect(() => {
+    if (canvas.current) measured(canvas.current.getBoundingClientRect());
+  }, []);
+
+  return (
+    <View ref={canvas} onLayout={({ nativeEvent }) => measured(nativeEvent.layout)} style={styles.canvas}>
+      {choosing && size ? <ChoosingBars width={size.width} /> : <TopBar name={board.name} />}
+      {size && boardId !== null && <OpenBoard key={boardId} boardId={boardId} {...size} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  canvas: { flex: 1, overflow: "hidden" },
-  world: { position: "absolute", left: "50%", top: "50%" },
-  card: { position: "absolute", borderRadius: RADIUS.card },
+  canvas: { flex: 1 },
+  hint: { position: "absolute", inset: 0, pointerEvents: "none" },
 });

@@ -1,5 +1,6 @@
 import { TYPE } from "@/constants/theme";
 
+import { isPicture, isVoice } from "../attachments/kinds";
 import type { NoteFace } from "../notes/face";
 import type { PreviewLine } from "../notes/preview";
 import { countRows, textWidth } from "./textWidth";
@@ -84,10 +85,9 @@ export function layOutCard(face: NoteFace): CardLayout {
   const claim = (height: number): boolean => height <= spare && (spare -= height) >= 0;
   const pillRows = pillRowsOf(face, room).filter((_, row) => claim(CARD.pill + (row === 0 ? GAP : CARD.pillGap)));
   const picture = Math.round(room * 0.58);
-  const has = (...kinds: string[]): boolean => face.attachments.some(({ kind }) => kinds.includes(kind));
-  const photo = has("photo", "drawingImage") && claim(picture + GAP);
+  const photo = face.attachments.some(isPicture) && claim(picture + GAP);
   const drawing = face.drawingIds.length > 0 && claim(picture + GAP);
-  const voice = has("voice") && claim(HEIGHTS.voice + GAP);
+  const voice = face.attachments.some(isVoice) && claim(HEIGHTS.voice + GAP);
   const link = face.link !== null && claim(HEIGHTS.link + GAP);
 
   let bottom: number = CARD.padding;

@@ -24,7 +24,7 @@ export function clamp(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
 
-export function distance<In extends Space>(from: Point<In>, to: NoInfer<Point<In>>): number {
+export function distance<In extends Space = "board">(from: Point<In>, to: NoInfer<Point<In>>): number {
   return Math.hypot(to.x - from.x, to.y - from.y);
 }
 
@@ -32,11 +32,11 @@ export function midpoint<In extends Space>(one: Point<In>, other: NoInfer<Point<
   return { x: (one.x + other.x) / 2, y: (one.y + other.y) / 2 };
 }
 
-export function offset<In extends Space>(from: Point<In>, to: NoInfer<Point<In>>): Point<In> {
+export function offset<In extends Space = "board">(from: Point<In>, to: NoInfer<Point<In>>): Point<In> {
   return { x: to.x - from.x, y: to.y - from.y };
 }
 
-export function shifted<In extends Space>(point: Point<In>, by: NoInfer<Point<In>>): Point<In> {
+export function shifted<In extends Space = "board">(point: Point<In>, by: NoInfer<Point<In>>): Point<In> {
   return { x: point.x + by.x, y: point.y + by.y };
 }
 

@@ -1,21 +1,42 @@
-import type { ReactElement } from "react";
-import { StyleSheet, View, type ViewProps } from "react-native";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { RADIUS, SPACE } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 
-export const BAR_HEIGHT = 52;
+const HEIGHT = 52;
+const SMALL_PHONE = 340;
+
+/** The room that the top bar takes, with the gap under it. */
+export const TOP_CLEARANCE = HEIGHT + 2 * SPACE.md;
+
+interface Props {
+  edge: "top" | "bottom";
+  /** Across the screen, or only as wide as its controls. */
+  span?: "whole" | "start" | "middle";
+  children: ReactNode;
+}
 
 /** A row of controls that floats over the canvas. */
-export function Bar({ style, ...props }: ViewProps): ReactElement {
+export function Bar({ edge, span = "whole", children }: Props): ReactElement {
   const palette = usePalette();
-  return <View {...props} style={[styles.bar, { backgroundColor: palette.surface, boxShadow: palette.shadow }, style]} />;
+  const insets = useSafeAreaInsets();
+  const side = useWindowDimensions().width < SMALL_PHONE ? SPACE.sm : SPACE.lg;
+  const place = {
+    [edge]: edge === "top" ? insets.top + SPACE.md : insets.bottom + SPACE.lg + SPACE.xs,
+    left: span === "middle" ? undefined : insets.left + side,
+    right: span === "whole" ? insets.right + side : undefined,
+  };
+  return <View style={[styles.bar, place, { backgroundColor: palette.surface, boxShadow: palette.shadow }]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
   bar: {
     position: "absolute",
-    minHeight: BAR_HEIGHT,
+    zIndex: 1,
+    alignSelf: "center",
+    minHeight: HEIGHT,
     paddingHorizontal: SPACE.xs,
     borderRadius: RADIUS.bar,
     flexDirection: "row",

@@ -1,8 +1,13 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { ChevronDownIcon, Cog6ToothIcon, Squares2X2Icon } from "react-native-heroicons/outline";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import {
+  CalendarDaysIcon,
+  ChevronDownIcon,
+  Cog6ToothIcon,
+  MagnifyingGlassIcon,
+  Squares2X2Icon,
+} from "react-native-heroicons/outline";
 
 import { SIZE, SPACE } from "@/constants/theme";
 import { t } from "@/libs/i18n";
@@ -14,9 +19,8 @@ import { Touchable } from "../../ui/Touchable";
 import { Bar } from "./Bar";
 
 export function TopBar({ name }: { name: string }): ReactElement {
-  const insets = useSafeAreaInsets();
   return (
-    <Bar style={{ top: insets.top + SPACE.md, left: insets.left + SPACE.lg, right: insets.right + SPACE.lg }}>
+    <Bar edge="top">
       <Touchable aria-label={t("boards.switcher", { name })} onPress={() => router.push("/boards")} style={styles.switcher}>
         <Icon glyph={Squares2X2Icon} />
         <Text variant="strong" numberOfLines={1} style={styles.name}>
@@ -24,6 +28,8 @@ export function TopBar({ name }: { name: string }): ReactElement {
         </Text>
         <Icon glyph={ChevronDownIcon} size={16} />
       </Touchable>
+      <IconButton icon={MagnifyingGlassIcon} label={t("common.sections.search")} onPress={() => router.push("/search")} />
+      <IconButton icon={CalendarDaysIcon} label={t("common.sections.calendar")} onPress={() => router.push("/calendar")} />
       <IconButton icon={Cog6ToothIcon} label={t("common.sections.settings")} onPress={() => router.push("/settings")} />
     </Bar>
   );

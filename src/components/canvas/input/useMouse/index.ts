@@ -1,0 +1,1 @@
+export { useMouse } from "./useMouse";

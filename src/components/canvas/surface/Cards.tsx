@@ -1,0 +1,68 @@
+import { useMemo, type ReactElement } from "react";
+import { Path } from "react-native-svg";
+
+import { paperColor } from "@/constants/noteColors";
+import { cardsToMount, densityAt, READABLE_ZOOM } from "@/domain/canvas/scene";
+import { paperOf, sketchPaths, SMALLEST_MARK } from "@/domain/canvas/sketch";
+import type { NoteFace } from "@/domain/notes/face";
+import { usePalette } from "@/hooks/usePalette";
+
+import type { Scene } from "../camera/useScene";
+import { Card } from "../card/Card";
+import { markOf } from "./Ring";
+import { Sketch } from "./Sketch";
+
+const LIFTED_SHADOW = "0 14px 32px rgba(3, 8, 28, 0.45)";
+
+interface Props {
+  faces: readonly NoteFace[];
+  scene: Scene;
+  marked: ReadonlySet<string>;
+  /** Cards that are drawn elsewhere for now. */
+  absent?: ReadonlySet<string>;
+  lifted?: boolean;
+}
+
+/** The cards in view: in full where they can be read or are few, and otherwise as one path for each colour. */
+export function Cards({ faces, scene, marked, absent, lifted = false }: Props): ReactElement {
+  const palette = usePalette();
+  const { sketched, origin, restingZoom } = scene;
+  const mounted = useMemo(() => cardsToMount(faces, scene.mounted), [faces, scene.mounted]);
+
+  const paths = useMemo(() => {
+    const inFull = new Set(mounted.filter(({ height }) => height * sketched.zoom >= SMALLEST_MARK));
+    const shows = (face: NoteFace): boolean => !inFull.has(face) && !absent?.has(face.id);
+    const isRinged = (face: NoteFace): boolean =>
+      marked.has(face.id) && !absent?.has(face.id) && (sketched.zoom < READABLE_ZOOM || shows(face));
+    return {
+      papers: [...sketchPaths(faces, sketched, (face) => (shows(face) ? paperOf(face) : null))],
+      rings: marked.size > 0 ? sketchPaths(faces, sketched, (face) => (isRinged(face) ? "ring" : null)).get("ring") : undefined,
+    };
+  }, [faces, mounted, sketched, marked, absent]);
+
+  return (
+    <>
+      {(paths.papers.length > 0 || paths.rings !== undefined) && (
+        <Sketch scene={scene}>
+          {paths.rings !== undefined && (
+            <Path d={paths.rings} fill="none" stroke={palette.text} strokeWidth={4} strokeLinejoin="round" />
+          )}
+          {paths.papers.map(([color, path]) => (
+            <Path key={color} d={path} fill={paperColor(color)} />
+          ))}
+        </Sketch>
+      )}
+      {mounted.map((face) => (
+        <Card
+          key={face.id}
+          face={face}
+          origin={origin}
+          density={densityAt(restingZoom)}
+          shadow={lifted ? LIFTED_SHADOW : palette.shadow}
+          mark={markOf(face.id, marked)}
+          hidden={absent?.has(face.id) ?? false}
+        />
+      ))}
+    </>
+  );
+}
