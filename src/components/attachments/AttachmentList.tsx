@@ -1,15 +1,35 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { PaperClipIcon } from "react-native-heroicons/outline";
 
 import { SPACE } from "@/constants/theme";
 import { isPicture, isVoice } from "@/domain/attachments/kinds";
 import type { Attachment } from "@/domain/records";
+import { useAction } from "@/hooks/store";
+import { t } from "@/libs/i18n";
+import { openAttachment } from "@/store/attachments/actions";
 
+import { Touchable } from "../ui/Touchable";
 import { VoicePlayer } from "../voice/VoicePlayer";
 import { AttachmentMenu } from "./AttachmentMenu";
-import { AttachmentPanel } from "./AttachmentPanel";
-import { DocumentButton } from "./DocumentButton";
+import { AttachmentPanel, panelStyles } from "./AttachmentPanel";
+import { describeFile } from "./describeFile";
+import { FileLabel } from "./FileLabel";
 import { PhotoGrid } from "./PhotoGrid";
+
+function DocumentButton({ attachment }: { attachment: Attachment }): ReactElement {
+  const act = useAction();
+  const { name } = attachment;
+  return (
+    <Touchable
+      aria-label={t("media.openNamed", { name })}
+      onPress={() => act(openAttachment(attachment))}
+      style={panelStyles.main}
+    >
+      <FileLabel icon={PaperClipIcon} name={name} detail={describeFile(attachment)} />
+    </Touchable>
+  );
+}
 
 interface Props {
   attachments: readonly Attachment[];

@@ -5,9 +5,11 @@ import { EllipsisVerticalIcon } from "react-native-heroicons/outline";
 import { ON_NOTE } from "@/constants/noteColors";
 import { RADIUS, SIZE, SPACE } from "@/constants/theme";
 import type { Attachment } from "@/domain/records";
+import { useFileSync } from "@/hooks/useFileSync";
 import { t } from "@/libs/i18n";
 
 import { IconButton } from "../ui/IconButton";
+import { Text } from "../ui/Text";
 
 interface Props {
   attachment: Attachment;
@@ -17,7 +19,8 @@ interface Props {
 
 /** The pale strip that a voice memo or a document lies on. */
 export function AttachmentPanel({ attachment, onOptions, children }: Props): ReactElement {
-  const { name } = attachment;
+  const { name, fileKey, bytes } = attachment;
+  const remark = useFileSync(fileKey, bytes);
   return (
     <View style={panelStyles.panel}>
       <View style={panelStyles.line}>
@@ -29,6 +32,11 @@ export function AttachmentPanel({ attachment, onOptions, children }: Props): Rea
           onPress={onOptions}
         />
       </View>
+      {remark !== undefined && (
+        <Text variant="detail" tone="mutedInk" style={panelStyles.remark}>
+          {remark}
+        </Text>
+      )}
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { PALETTES, RADIUS, SIZE, SPACE } from "@/constants/theme";
 import type { Attachment } from "@/domain/records";
 import { useAction } from "@/hooks/store";
+import { useFileSync } from "@/hooks/useFileSync";
 import { useMediaUri } from "@/hooks/useMediaUri";
 import { t } from "@/libs/i18n";
 import { removeAttachment, shareAttachment } from "@/store/attachments/actions";
@@ -37,7 +38,7 @@ export default function PhotoViewer({ photos, photo, editable, onView }: Props):
   const [textShown, setTextShown] = useState(false);
   const index = photos.indexOf(photo);
   const previewOnly = uri === null || (uri !== undefined && uri === failedUri);
-  const remark = previewOnly ? t("media.photo.previewOnly") : undefined;
+  const remark = useFileSync(photo.fileKey, photo.bytes) ?? (previewOnly ? t("media.photo.previewOnly") : undefined);
 
   const turn = (step: number): void => onView(photos.at((index + step) % photos.length));
 

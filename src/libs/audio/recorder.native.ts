@@ -6,6 +6,7 @@ import {
   type RecordingOptions,
 } from "expo-audio";
 import { File } from "expo-file-system";
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 
 import { Refusal } from "@/domain/refusal";
 import { CLIP_FORMAT } from "@/domain/voice/clips";
@@ -38,6 +39,8 @@ export async function startRecording(): Promise<Recording> {
   recorder.record();
   const trace = recorder.uri ?? "";
   let paused = false;
+  // A screen that locks itself sends the app to the background, which ends the recording.
+  activateKeepAwakeAsync(trace).catch(console.warn);
 
   return {
     trace,
@@ -52,6 +55,7 @@ export async function startRecording(): Promise<Recording> {
       else recorder.record();
     },
     async stop() {
+      deactivateKeepAwake(trace).catch(console.warn);
       await recorder.stop().finally(() => recorder.release());
       // During a call the system refuses this, which must not cost the recording.
       await setAudioModeAsync({ allowsRecording: false }).catch(() => undefined);

@@ -11,7 +11,10 @@ const INBOX = "shareInbox";
 const slice = createSlice({
   name: INBOX,
   initialState: [] as SharedItem[],
-  reducers: { inboxLoaded: (_state, { payload }: PayloadAction<SharedItem[]>) => payload },
+  reducers: {
+    inboxLoaded: (_state, { payload }: PayloadAction<SharedItem[]>) => payload,
+    itemHidden: (state, { payload }: PayloadAction<string>) => state.filter(({ id }) => id !== payload),
+  },
   selectors: { selectInbox: (state) => state },
 });
 
@@ -19,6 +22,7 @@ declare module "../root" {
   interface FeatureSlices extends WithSlice<typeof slice> {}
 }
 
+export const { itemHidden } = slice.actions;
 export const { selectInbox } = slice.injectInto(rootReducer).selectors;
 
 export const readInbox = async (reader: Reader): Promise<SharedItem[]> => (await reader.deviceValue(INBOX)) ?? [];

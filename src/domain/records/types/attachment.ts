@@ -21,7 +21,7 @@ export const attachments = declareRecord(
     /** Null until a device has looked for text in the photo. */
     text: { ocrText: v.nullable(v.string()) },
   },
-  { parent: "noteId", media: (attachment) => [attachment.fileKey] }
+  { parent: "noteId", derived: ["text"], media: (attachment) => [attachment.fileKey] }
 );
 
 export type Attachment = Declared<typeof attachments>;

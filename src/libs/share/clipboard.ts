@@ -1,0 +1,22 @@
+import { getImageAsync, getStringAsync, hasImageAsync, StringFormat } from "expo-clipboard";
+
+import { Refusal } from "@/domain/refusal";
+
+import { fileFromDataUri } from "../files/dataUri";
+import { t } from "../i18n";
+import type { Incoming } from "./types";
+
+async function read(): Promise<Incoming> {
+  const image = (await hasImageAsync()) ? await getImageAsync({ format: "jpeg", jpegQuality: 0.9 }) : null;
+  const text = await getStringAsync();
+  // Asked for markup that it does not hold, the clipboard gives its plain text.
+  const html = await getStringAsync({ preferredFormat: StringFormat.HTML });
+  return {
+    text,
+    html: html === text ? "" : html,
+    files: image ? [fileFromDataUri(image.data, `${t("share.pastedPhoto")}.jpg`)] : [],
+  };
+}
+
+export const readClipboard = (): Promise<Incoming> =>
+  read().catch((cause: unknown) => Promise.reject(new Refusal("share.clipboardDenied", {}, { cause })));

@@ -1,0 +1,41 @@
+import { loneUrl } from "@/domain/links/address";
+import { hasContent } from "@/domain/share/item";
+import { wordsOf, type Words } from "@/domain/share/words";
+import { explain, t } from "@/libs/i18n";
+import type { Incoming } from "@/libs/share/types";
+
+import { storeFiles } from "../attachments/attach";
+import { noticeDismissed, noticeShown } from "../feedback/slice";
+import type { AppThunk } from "../root";
+import { addToInbox } from "./inbox";
+
+/**
+ * A drop or a paste offers one thing in several forms. A word processor adds a picture of its text, and a file or a
+ * picture brings its name or address as text.
+ */
+export function bestForm({ files = [], ...words }: Incoming): Incoming {
+  const isFormattedText = words.html && words.text?.trim() && !loneUrl(words.text);
+  return files.length === 0 || isFormattedText ? words : { files };
+}
+
+function readWords(incoming: Incoming): Words & { refusal: string } {
+  try {
+    return { ...wordsOf(incoming), refusal: "" };
+  } catch (error) {
+    return { ...wordsOf({}), refusal: explain(error) };
+  }
+}
+
+/** Copies something shared into the inbox. If none of it can be kept, a notice says why. */
+export const copyIn =
+  (incoming: Incoming, id: string): AppThunk =>
+  async (dispatch, _getState, { library }) => {
+    const words = readWords(incoming);
+    const { stored, refusal } = await dispatch(
+      storeFiles(incoming.files ?? [], (name) => dispatch(noticeShown({ text: t("media.adding", { name }) })))
+    );
+    if (incoming.files?.length) dispatch(noticeDismissed());
+    const item = { ...words, id, files: stored, refusal: `${words.refusal} ${refusal}`.trim() };
+    if (hasContent(item)) await library.write("upkeep", (tx) => addToInbox(tx, item));
+    else dispatch(noticeShown({ text: item.refusal || t("share.nothing") }));
+  };
