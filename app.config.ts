@@ -63,6 +63,38 @@ const config: ExpoConfig = {
         isAndroidForegroundServiceEnabled: false,
       },
     ],
+    [
+      "expo-audio",
+      {
+        microphonePermission: "Corkbell uses the microphone to record voice memos for your notes.",
+        enableBackgroundPlayback: false,
+      },
+    ],
+    [
+      "expo-image-picker",
+      {
+        photosPermission: "Corkbell adds the photos you choose to your notes.",
+        cameraPermission: "Corkbell uses the camera to take photos for your notes.",
+      },
+    ],
+    [
+      "expo-sharing",
+      {
+        ios: {
+          enabled: true,
+          appGroupId: `group.${identifier}`,
+          activationRule: {
+            supportsText: true,
+            supportsWebUrlWithMaxCount: 20,
+            supportsImageWithMaxCount: 50,
+            supportsMovieWithMaxCount: 50,
+            supportsFileWithMaxCount: 50,
+          },
+        },
+        android: { enabled: true, singleShareMimeTypes: ["*/*"], multipleShareMimeTypes: ["*/*"] },
+      },
+    ],
+    "./scripts/plugins/withShareOnce.js",
     ["expo-local-authentication", { faceIDPermission: "Corkbell uses Face ID to open your locked notes." }],
   ],
   extra: { hasAndroidMapKey: Boolean(androidMapKey) },

@@ -9,7 +9,8 @@ import { filesUnder } from "./whenChanged.mjs";
 /** Adds to a web build the service worker that keeps a copy of it. */
 export async function addServiceWorker(output) {
   const files = filesUnder(output)
-    .filter((file) => !file.endsWith(".map"))
+    // Text recognition comes in several large builds, of which a browser keeps the one that it first uses.
+    .filter((file) => !file.endsWith(".map") && !file.includes(path.join("generated", "ocr")))
     .map((file) => ({
       url: `/${path.relative(output, file).replaceAll(path.sep, "/")}`,
       revision: hash("sha1", readFileSync(path.join(ROOT, file))),

@@ -9,6 +9,7 @@ import { RecoveryScreen } from "@/components/feedback/Interruption";
 import { NoticeBar } from "@/components/feedback/NoticeBar";
 import { LockHost } from "@/components/lock/LockHost";
 import { EditorHost } from "@/components/note/EditorHost";
+import { ShareHost } from "@/components/share/ShareHost";
 import { AppProvider } from "@/providers/AppProvider";
 import { ThemeProvider } from "@/providers/ThemeProvider";
 
@@ -45,6 +46,7 @@ export default function RootLayout(): ReactElement {
             <Stack.Screen name="note/[id]" options={NOTE_ROUTE} />
           </Stack>
           <EditorHost />
+          <ShareHost />
           <NoticeBar />
           <Reminders />
           <LockHost />

@@ -1,10 +1,12 @@
 import { watchAlarms } from "./alarms/watch";
+import { watchAttachments } from "./attachments/watch";
 import { watchPurchases } from "./billing/watch";
 import { watchDrafts } from "./editor/drafts";
 import { watchHistory } from "./history/keep";
 import { watchLock } from "./lock/gate";
 import { watchPlaces } from "./places/watch";
 import type { Watcher } from "./root";
+import { watchShares } from "./share/watch";
 import { watchSync } from "./sync/watch";
 import { watchTrash } from "./trash/watch";
 
@@ -17,6 +19,8 @@ const WATCHERS: Watcher[] = [
   watchHistory,
   watchSync,
   watchPurchases,
+  watchAttachments,
+  watchShares,
 ];
 
 /** Starts all that goes on while the app is open. */

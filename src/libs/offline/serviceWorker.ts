@@ -2,7 +2,9 @@
 import { clientsClaim } from "workbox-core";
 import { precacheAndRoute, PrecacheFallbackPlugin, type PrecacheEntry } from "workbox-precaching";
 import { NavigationRoute, registerRoute } from "workbox-routing";
-import { NetworkOnly } from "workbox-strategies";
+import { NetworkOnly, StaleWhileRevalidate } from "workbox-strategies";
+
+import { keepShare, SHARE_PATH } from "../share/shareTarget";
 
 declare const BUILD_FILES: PrecacheEntry[];
 declare const self: { skipWaiting(): Promise<void> };
@@ -14,6 +16,8 @@ const page = new NetworkOnly({
 });
 registerRoute(new NavigationRoute(page, { denylist: [/^\/generated\//] }));
 precacheAndRoute(BUILD_FILES);
+registerRoute(/\/generated\/ocr\//, new StaleWhileRevalidate());
+registerRoute(SHARE_PATH, keepShare, "POST");
 
 void self.skipWaiting();
 clientsClaim();

@@ -1,11 +1,9 @@
 import { StorageFault } from "../faults";
 import { atomically, type Sql } from "../sql";
-import library from "./001-library";
-import sync from "./003-sync";
-import search from "./search";
+import first from "./001";
 
 /** A database's `user_version` counts the migrations it has had. One that was released never changes. */
-const MIGRATIONS = [library, search, sync];
+const MIGRATIONS = [first];
 
 export async function migrate(sql: Sql, migrations: readonly string[] = MIGRATIONS): Promise<void> {
   const [row] = await sql.select<{ user_version: number }>("PRAGMA user_version");
