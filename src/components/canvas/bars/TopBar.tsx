@@ -12,6 +12,7 @@ import {
 import { SIZE, SPACE } from "@/constants/theme";
 import { t } from "@/libs/i18n";
 
+import { SyncMark } from "../../sync/SyncMark";
 import { IconButton } from "../../ui/IconButton";
 import { Icon } from "../../ui/icons";
 import { Text } from "../../ui/Text";
@@ -28,6 +29,7 @@ export function TopBar({ name }: { name: string }): ReactElement {
         </Text>
         <Icon glyph={ChevronDownIcon} size={16} />
       </Touchable>
+      <SyncMark />
       <IconButton icon={MagnifyingGlassIcon} label={t("common.sections.search")} onPress={() => router.push("/search")} />
       <IconButton icon={CalendarDaysIcon} label={t("common.sections.calendar")} onPress={() => router.push("/calendar")} />
       <IconButton icon={Cog6ToothIcon} label={t("common.sections.settings")} onPress={() => router.push("/settings")} />

@@ -4,7 +4,7 @@ import { Platform, StyleSheet, Text, type TextStyle } from "react-native";
 import { ON_NOTE } from "@/constants/noteColors";
 import { FONT, TYPE } from "@/constants/theme";
 import { readableColor } from "@/domain/body/colors";
-import { darkestPaper } from "@/domain/body/paper";
+import { darkestPaper, type Background } from "@/domain/body/paper";
 import { CARD, insetsOf, type Band, type CardLayout } from "@/domain/canvas/cardLayout";
 import type { FontKind } from "@/domain/canvas/textWidth";
 import type { NoteFace } from "@/domain/notes/face";
@@ -16,12 +16,12 @@ const FAMILIES = Platform.select<Record<FontKind, string>>({
   default: { serif: "serif", mono: "monospace", hand: "cursive" },
 });
 
-function styleOf({ bold, italic, strike, underline, color, font }: PreviewSpan, face: NoteFace): TextStyle {
+export function styleOf({ bold, italic, strike, underline, color, font }: PreviewSpan, background: Background): TextStyle {
   const inter = bold ? (italic ? FONT.boldItalic : FONT.bold) : italic ? FONT.italic : FONT.regular;
   return {
     fontFamily: font ? FAMILIES[font] : inter,
     ...(font && { fontWeight: bold ? "bold" : "normal", fontStyle: italic ? "italic" : "normal" }),
-    ...(color && { color: readableColor(color, darkestPaper(face)) }),
+    ...(color && { color: readableColor(color, darkestPaper(background)) }),
     ...(underline && { textDecorationLine: "underline" }),
     ...(strike && { textDecorationLine: underline ? "underline line-through" : "line-through" }),
   };

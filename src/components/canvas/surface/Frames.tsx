@@ -26,9 +26,9 @@ export function Frames({ frames, scene, marked }: Props & { marked: ReadonlySet<
   return framesToMount(frames, sketched).map(({ id, x, y, width, height, color }) => {
     const tint = color === null ? palette.muted : paperColor(color);
     const look = {
-      backgroundColor: `${tint}1F`,
+      backgroundColor: `${tint}26`,
       borderColor: color === null ? `${tint}66` : tint,
-      borderWidth: Math.max(1.5, 1 / restingZoom),
+      borderWidth: Math.max(2, 1 / restingZoom),
     };
     return (
       <View key={id} style={[styles.frame, { left: x - origin.x, top: y - origin.y, width, height }]}>
