@@ -1,6 +1,6 @@
 import { StatusBar } from "expo-status-bar";
 import { Fragment, useEffect, useState, type ReactElement } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView, KeyboardController } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -23,6 +23,7 @@ import { NoteHead, NoteWarning } from "./NoteHead";
 import { NoteScroll } from "./NoteScroll";
 import { Toolbar } from "./toolbar/Toolbar";
 import { useOpenEditor } from "./useOpenEditor";
+import { useOpeningCaret } from "./useOpeningCaret";
 import { usePageRequests } from "./usePageRequests";
 
 /** The Note Editor. Only its page outlives a visit: all that shows a note is mounted afresh for each. */
@@ -40,13 +41,8 @@ export function NoteEditor(): ReactElement {
   if (sheet && !shown) setSheet(undefined);
 
   usePageRequests(page, shown ? editor : undefined);
-
-  useEffect(() => {
-    if (!shown) return;
-    // On a phone a caret brings the keyboard, which would cover half of a note that was opened to be read.
-    if (Platform.OS === "web" && !stage.isNew) page.focus();
-    return () => void KeyboardController.dismiss();
-  }, [page, shown, stage.isNew]);
+  useOpeningCaret(page, shown && !stage.isNew);
+  useEffect(() => (shown ? () => void KeyboardController.dismiss() : undefined), [shown]);
 
   function openSheet(name: SheetName): void {
     void KeyboardController.dismiss();

@@ -20,7 +20,7 @@ export function TitleField({ editor, autoFocus }: { editor: OpenEditor; autoFocu
 
   /** Of several pasted lines, the first is the title and the others start the text. */
   function change(typed: string): void {
-    const [first = "", ...others] = title.includes("\n") ? [typed] : typed.split(/\r?\n/);
+    const [first = "", ...others] = title.includes("\n") || !page.ready ? [typed] : typed.split(/\r?\n/);
     if (first.length > Math.max(LIMITS.titleCharacters, title.length)) {
       return void dispatch(noticeShown({ text: t("editor.titleTooLong", { max: LIMITS.titleCharacters }) }));
     }

@@ -11,7 +11,9 @@ export interface PagePreview {
 }
 
 const TITLES = ["og:title", "twitter:title", "<title>"];
-const IMAGES = ["og:image", "og:image:url", "og:image:secure_url", "twitter:image", "twitter:image:src"];
+const IMAGES = ["og:image", "twitter:image"];
+/** Endings with which a tag says the same as without. */
+const SYNONYM = /:(url|secure_url|src)$/;
 /** Elements whose content says nothing about the page. */
 const ASIDES = new Set(["svg", "math", "template"]);
 const LONGEST_TITLE = 500;
@@ -23,7 +25,7 @@ function tagsOf(html: string): Map<string, string> {
   let title: string | undefined;
 
   function offer(name = "", value = ""): void {
-    const [key, tidy] = [name.trim().toLowerCase(), value.replace(/[ \t\n\f\r\u00a0]+/g, " ").trim()];
+    const [key, tidy] = [name.trim().toLowerCase().replace(SYNONYM, ""), value.replace(/[ \t\n\f\r\u00a0]+/g, " ").trim()];
     if (tidy && !tags.has(key)) tags.set(key, tidy);
   }
 

@@ -56,10 +56,10 @@ export class StyleSheet {
   }
 }
 
-/** A colour as hex. Undefined for one that is mostly transparent or means nothing outside its page. */
+/** A colour as hex. Undefined for one that is see-through, like the shade of a selection, or means nothing outside its page. */
 export function parseColor(value: string): string | undefined {
   const color = colord(value.replace(/var\(--[\w-]+,([^()]*)\)/, "$1").trim());
-  return color.isValid() && color.alpha() >= 0.5 ? color.alpha(1).toHex() : undefined;
+  return color.isValid() && color.alpha() >= 0.8 ? color.alpha(1).toHex() : undefined;
 }
 
 const GENERIC_FAMILY = /^(serif|sans-serif|monospace|cursive)$/i;
