@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { Reminders } from "@/components/alarms/ringing/Reminders";
+import { NewNoteShortcut } from "@/components/canvas/NewNoteShortcut";
 import { RecoveryScreen } from "@/components/feedback/Interruption";
 import { NoticeBar } from "@/components/feedback/NoticeBar";
 import { LockHost } from "@/components/lock/LockHost";
@@ -50,6 +51,7 @@ export default function RootLayout(): ReactElement {
           <NoticeBar />
           <Reminders />
           <LockHost />
+          <NewNoteShortcut />
         </AppProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>

@@ -1,10 +1,12 @@
 import { BlurView } from "expo-blur";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 
 import { ON_NOTE } from "@/constants/noteColors";
 import { RADIUS } from "@/constants/theme";
 
+/** Elsewhere expo-blur tints the paper, so the bars blur themselves. */
+const FROSTED = Platform.OS === "ios";
 const LINE_WIDTHS = ["92%", "100%", "56%"] as const;
 
 /** What a locked card shows under its title. The blur covers the same three bars on every card, never its text. */
@@ -14,7 +16,7 @@ export function LockedFace(): ReactElement {
       {LINE_WIDTHS.map((width) => (
         <View key={width} style={[styles.line, { width }]} />
       ))}
-      <BlurView intensity={18} style={StyleSheet.absoluteFill} />
+      {FROSTED && <BlurView intensity={18} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }
@@ -28,5 +30,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.small,
     overflow: "hidden",
   },
-  line: { height: 8, borderRadius: 4, backgroundColor: ON_NOTE.ink, opacity: 0.22 },
+  line: { height: 8, borderRadius: 4, backgroundColor: ON_NOTE.ink, opacity: 0.22, filter: FROSTED ? undefined : "blur(3px)" },
 });
