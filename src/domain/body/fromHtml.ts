@@ -10,6 +10,9 @@ import { nestLines, type Line } from "./html/lists";
 /** Windows puts a few lines of offsets in front of the markup on its clipboard. */
 const WINDOWS_HEADER = /^\ufeff?Version:\d\.\d\s+StartHTML:[^<]*/;
 
+/** A picture that the markup holds itself, and that can therefore be kept without the network. */
+export const EMBEDDED_PICTURE = /^data:image\/(png|jpeg|gif|webp);base64,[\w+/]{16}/;
+
 const hasWords = (line: Line): boolean => line.content.length > 0;
 
 export function refuseIfTooLarge(html: string): void {

@@ -5,15 +5,13 @@ import { Plugin, Selection } from "@tiptap/pm/state";
 import type { EditorView } from "@tiptap/pm/view";
 
 import { bodyFromText, plainText, type BodyNode } from "@/domain/body/document";
-import { readHtml, refuseIfTooLarge } from "@/domain/body/fromHtml";
+import { EMBEDDED_PICTURE, readHtml, refuseIfTooLarge } from "@/domain/body/fromHtml";
 import { refuseIfTooLong } from "@/domain/body/html/LineWriter";
 import { LIMITS } from "@/domain/limits";
 import { loneUrl } from "@/domain/links/address";
 import { Refusal } from "@/domain/refusal";
 
 import { tell } from "./bridge";
-
-const EMBEDDED_PICTURE = /^data:image\/(png|jpeg|gif|webp);base64,[\w+/]{16}/;
 
 function insert(view: EditorView, body: BodyNode): void {
   const { content } = view.state.schema.nodeFromJSON(body);
