@@ -3,7 +3,7 @@ import { ExclamationTriangleIcon, MapPinIcon } from "react-native-heroicons/outl
 
 import type { LocationReminder } from "@/domain/records";
 import { useAppSelector } from "@/hooks/store";
-import { useLibraryQuery } from "@/hooks/useLibraryQuery";
+import { useNoteParts } from "@/hooks/useNoteParts";
 import { t } from "@/libs/i18n";
 import { selectPlaceStatus } from "@/store/places/slice";
 
@@ -27,11 +27,7 @@ function PlaceChip({ place, onPress }: { place: LocationReminder; onPress: () =>
 /** A chip for each of a note's location reminders, to go in a `ChipRow`. */
 export function PlaceChips({ noteId }: { noteId: string }): ReactElement {
   const [editing, setEditing] = useState<LocationReminder>();
-  const places = useLibraryQuery(
-    `places/${noteId}`,
-    async (reader) => (await reader.children("locationReminders", [noteId])).sort((a, b) => a.createdAt - b.createdAt),
-    ({ types }) => types.has("locationReminders")
-  );
+  const places = useNoteParts("locationReminders", noteId);
 
   return (
     <>

@@ -1,0 +1,1 @@
+export { TouchSurface } from "./TouchSurface";
