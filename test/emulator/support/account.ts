@@ -39,3 +39,6 @@ export async function signedInCloud(address = newAddress()) {
   await firebase.signInWithToken(cloud, token);
   return { account, cloud, firebase };
 }
+
+/** For `expect.poll`: how long a busy machine may take. */
+export const PATIENTLY = { timeout: 60_000 };

@@ -1,0 +1,3 @@
+export async function send() {
+  throw new Error("The mailbox does not exist");
+}
