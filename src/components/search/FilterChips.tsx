@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { memo, useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { BellIcon, Squares2X2Icon, TagIcon, XMarkIcon } from "react-native-heroicons/outline";
 
@@ -35,7 +35,7 @@ function TagFilterSheet({ onChange, onClose }: Pick<Props, "onChange"> & { onClo
 }
 
 /** A filter that is on shows its choice, and pressing it again takes it off. */
-export function FilterChips({ tag, board, alarm, onChange }: Props): ReactElement {
+export const FilterChips = memo(function FilterChips({ tag, board, alarm, onChange }: Props): ReactElement {
   const [choosing, setChoosing] = useState<"tag" | "board">();
   const close = (): void => setChoosing(undefined);
   const chips = [
@@ -71,7 +71,7 @@ export function FilterChips({ tag, board, alarm, onChange }: Props): ReactElemen
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chips: { paddingHorizontal: SPACE.lg },

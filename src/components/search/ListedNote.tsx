@@ -5,7 +5,6 @@ import { Squares2X2Icon } from "react-native-heroicons/outline";
 import { SPACE } from "@/constants/theme";
 import { fold } from "@/domain/search/fold";
 import { useAction, useAppSelector } from "@/hooks/store";
-import { t } from "@/libs/i18n";
 import { selectBoardNames } from "@/store/boards/selectors";
 
 import { noteLabel } from "../canvas/noteLabel";
@@ -29,12 +28,12 @@ export function ListedNote({ face, terms = [], pills, onPress, style, "aria-labe
     <NoteTile
       {...props}
       face={face}
-      aria-label={t("search.onBoard", { note: label ?? noteLabel(face), board })}
+      aria-label={`${label ?? noteLabel(face)}, ${board}`}
       pills={
         <>
           <Pill icon={Squares2X2Icon} label={board} marked={foundByBoard} />
           {pills}
-          <TagPills tagIds={face.tagIds} terms={terms} />
+          {face.tagIds.length > 0 && <TagPills tagIds={face.tagIds} terms={terms} />}
         </>
       }
       onPress={() => {

@@ -1,13 +1,16 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { memo, useEffect, useRef, type ReactElement } from "react";
+import { memo, useEffect, useRef, useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { SPACE } from "@/constants/theme";
 import { t } from "@/libs/i18n";
 
+import { AdSlot } from "../billing/AdSlot";
 import { Text } from "../ui/Text";
-import { LaterResultRow, ResultRow } from "./ResultRow";
-import type { Results } from "./useResults";
+import { LaterResultRow, ResultRow, ROW_HEIGHT } from "./ResultRow";
+import { FIRST_ROWS, type Results } from "./useResults";
+
+const FOOTER = <AdSlot place="search" />;
 
 /** Rows keep their places from one keystroke to the next, so only their words are drawn again. */
 const byPlace = (_noteId: string, index: number): string => String(index);
@@ -22,6 +25,9 @@ export const ResultList = memo(function ResultList({
   const { search, noteIds, hits } = results;
   const list = useRef<FlashListRef<string>>(null);
   const searched = JSON.stringify(search);
+  // The list lays out every row that it is given, so it gets more only as it is scrolled.
+  const [reach, setReach] = useState({ searched, rows: FIRST_ROWS });
+  const rows = reach.searched === searched ? reach.rows : FIRST_ROWS;
 
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [searched]);
 
@@ -32,11 +38,15 @@ export const ResultList = memo(function ResultList({
       </Text>
       <FlashList
         ref={list}
-        data={noteIds}
+        data={noteIds.slice(0, rows)}
+        drawDistance={ROW_HEIGHT}
+        onEndReached={() => rows < noteIds.length && setReach({ searched, rows: rows * 8 })}
+        onEndReachedThreshold={0.25}
         keyExtractor={byPlace}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.list}
+        ListFooterComponent={rows >= noteIds.length ? FOOTER : null}
+        ListFooterComponentStyle={styles.footer}
         renderItem={({ item }) => {
           const hit = hits.get(item);
           return hit ? (
@@ -52,5 +62,5 @@ export const ResultList = memo(function ResultList({
 
 const styles = StyleSheet.create({
   count: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm, paddingBottom: SPACE.xs },
-  list: { paddingBottom: SPACE.xl },
+  footer: { padding: SPACE.lg, paddingTop: SPACE.sm },
 });

@@ -12,6 +12,9 @@ import { t, titleOf } from "@/libs/i18n";
 import { Pill } from "../ui/Pill";
 import { ListedNote } from "./ListedNote";
 
+/** About what a row takes. */
+export const ROW_HEIGHT = 120;
+
 const SOURCES = { photo: PhotoIcon, file: PaperClipIcon, link: LinkIcon };
 
 const wordsOf = (spans: readonly MarkedSpan[]): string => spans.map(({ text }) => text).join("");
@@ -72,5 +75,5 @@ export function LaterResultRow({ noteId, terms, onOpen }: LaterProps): ReactElem
 
 const styles = StyleSheet.create({
   mark: { backgroundColor: ON_NOTE.ink, borderRadius: 4, paddingHorizontal: 2 },
-  room: { height: 120 },
+  room: { height: ROW_HEIGHT },
 });

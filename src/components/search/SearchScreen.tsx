@@ -1,5 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from "react";
-import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
+import { useState, type ReactElement } from "react";
+import { Keyboard, StyleSheet } from "react-native";
 import { MagnifyingGlassIcon } from "react-native-heroicons/outline";
 
 import { SPACE } from "@/constants/theme";
@@ -16,19 +16,10 @@ import { selectTagsById } from "@/store/tags/selectors";
 import { Screen } from "../navigation/Screen";
 import { EmptyState } from "../ui/EmptyState";
 import { FilterChips, type Filters } from "./FilterChips";
-import { NoMatches } from "./NoMatches";
 import { RecentSearches } from "./RecentSearches";
-import { ResultList } from "./ResultList";
 import { SearchField } from "./SearchField";
-import { useResults } from "./useResults";
-
-function Page({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
-      <View>{children}</View>
-    </ScrollView>
-  );
-}
+import { SearchPage } from "./SearchPage";
+import { SearchResults } from "./SearchResults";
 
 /** With `tagId` it opens on that tag's notes, and leaves the keyboard down. */
 export function SearchScreen({ tagId }: { tagId?: string }): ReactElement {
@@ -42,7 +33,6 @@ export function SearchScreen({ tagId }: { tagId?: string }): ReactElement {
   const { alarm = false } = filters;
 
   const search = { terms: termsOf(query), boardId: board?.id, tagIds: tag?.ids };
-  const results = useResults(search);
   const idle = isBlank(search) && !alarm;
   const showsRecent = recent.length > 0 && search.terms.length === 0 && (idle || lastTouched === "field");
 
@@ -54,36 +44,11 @@ export function SearchScreen({ tagId }: { tagId?: string }): ReactElement {
   }
   const settle = useStableCallback(() => settleOn(query));
 
-  function filter(change: Filters): void {
+  const filter = useStableCallback((change: Filters) => {
     setFilters({ ...filters, ...change });
     setLastTouched("filters");
     Keyboard.dismiss();
-  }
-
-  function body(): ReactNode {
-    if (showsRecent) {
-      return (
-        <Page>
-          <RecentSearches queries={recent} onPick={settleOn} />
-        </Page>
-      );
-    }
-    if (idle) {
-      return (
-        <Page>
-          <EmptyState icon={MagnifyingGlassIcon} title={t("search.start.title")} message={t("search.start.message")} />
-        </Page>
-      );
-    }
-    if (results?.noteIds.length === 0) {
-      return (
-        <Page>
-          <NoMatches search={results.search} onRespell={settleOn} />
-        </Page>
-      );
-    }
-    return results && <ResultList results={results} onOpen={settle} />;
-  }
+  });
 
   const field = (
     <SearchField
@@ -99,12 +64,21 @@ export function SearchScreen({ tagId }: { tagId?: string }): ReactElement {
   return (
     <Screen title={field} scroll={false}>
       <FilterChips tag={tag} board={board} alarm={alarm} onChange={filter} />
-      {body()}
+      {showsRecent || idle ? (
+        <SearchPage>
+          {showsRecent ? (
+            <RecentSearches queries={recent} onPick={settleOn} />
+          ) : (
+            <EmptyState icon={MagnifyingGlassIcon} title={t("search.start.title")} message={t("search.start.message")} />
+          )}
+        </SearchPage>
+      ) : (
+        <SearchResults search={search} alarm={alarm} onOpen={settle} onRespell={settleOn} />
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   field: { flex: 1, marginRight: SPACE.sm },
-  page: { flexGrow: 1, padding: SPACE.lg, paddingTop: SPACE.sm, gap: SPACE.lg, justifyContent: "space-between" },
 });

@@ -13,7 +13,7 @@ export interface Results {
   hits: ReadonlyMap<string, Hit>;
 }
 
-const SCREENFUL = 12;
+export const FIRST_ROWS = 12;
 
 export const affectsSearch = ({ faces, types }: Commit): boolean => faces.size > 0 || types.has("boards") || types.has("tags");
 
@@ -25,7 +25,7 @@ export function useResults(search: Search): Results | null {
     async (reader) => {
       if (isBlank(search)) return null;
       const noteIds = await findNotes(reader, search, store.getState().resident);
-      const hits = await readHits(reader, noteIds.slice(0, SCREENFUL), search.terms);
+      const hits = await readHits(reader, noteIds.slice(0, FIRST_ROWS), search.terms);
       return { search, noteIds, hits: new Map(hits.map((hit) => [hit.face.id, hit])) };
     },
     affectsSearch
