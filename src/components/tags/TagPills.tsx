@@ -23,3 +23,9 @@ export function TagPills({ tagIds, terms = [] }: { tagIds: readonly string[]; te
     </>
   );
 }
+
+/** The pill for one of a note's tag records. After a merge the note may hold several of one tag, and the first draws it. */
+export function TagPill({ id, among }: { id: string; among: readonly string[] }): ReactElement | null {
+  const tag = useAppSelector(selectTagsById).get(id);
+  return tag && among.find((other) => tag.ids.includes(other)) === id ? <Pill label={hashed(tag)} /> : null;
+}
