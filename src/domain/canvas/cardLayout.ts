@@ -79,9 +79,11 @@ export function layOutCard(face: NoteFace): CardLayout {
   const titleRoom = room - (face.locked ? CARD.lead : 0);
   const titleRows =
     face.title.trim() || face.locked ? countRows([{ text: face.title, bold: true }], TYPE.cardTitle.fontSize, titleRoom) : 0;
-  const titleHeight = Math.min(TITLE_ROWS, titleRows) * TYPE.cardTitle.lineHeight;
+  const inside = face.autoHeight ? Infinity : face.height - CARD.padding - GAP;
+  const titleHeight =
+    Math.min(TITLE_ROWS, titleRows, Math.max(1, Math.floor(inside / TYPE.cardTitle.lineHeight))) * TYPE.cardTitle.lineHeight;
 
-  let spare = face.autoHeight ? Infinity : face.height - 2 * CARD.padding - (titleHeight || -GAP) + 4;
+  let spare = inside - titleHeight;
   const claim = (height: number): boolean => height <= spare && (spare -= height) >= 0;
   const pillRows = pillRowsOf(face, room).filter((_, row) => claim(CARD.pill + (row === 0 ? GAP : CARD.pillGap)));
   const picture = Math.round(room * 0.58);

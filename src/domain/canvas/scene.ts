@@ -35,7 +35,12 @@ export function cardsToMount(faces: readonly NoteFace[], { region, zoom }: Cover
   if (cards.length <= MOST.unreadable) return cards.sort(bottomFirst);
   if (zoom < READABLE_ZOOM) return [];
   const showing = withoutBuried(cards.sort(bottomFirst));
-  return showing.slice(-MOST.readable);
+  if (showing.length <= MOST.readable) return showing;
+  const away = (card: NoteFace): number => distance(centreOf(card), centreOf(region)) - Math.max(card.width, card.height) / 2;
+  return showing
+    .sort((a, b) => away(a) - away(b))
+    .slice(0, MOST.readable)
+    .sort(bottomFirst);
 }
 
 /** Largest first, so that a frame inside another is drawn over it. */

@@ -10,6 +10,7 @@ import { t } from "@/libs/i18n";
 
 import { AlarmPill } from "../../alarms/AlarmPill";
 import { CardPhoto } from "../../attachments/CardPhoto";
+import { CardDrawing } from "../../drawing/CardDrawing";
 import { CardLink } from "../../links/LinkFace";
 import { LockedFace } from "../../lock/LockedFace";
 import { NoteBackground } from "../../note/NoteBackground";
@@ -27,11 +28,12 @@ function pillOf(face: NoteFace, pill: CardPill): ReactNode {
   return <Pill icon={PaperClipIcon} label={t("canvas.documents", { count: documents.length, name: documents[0]?.name })} />;
 }
 
-function blockOf(face: NoteFace, { kind }: CardLayout["blocks"][number]): ReactNode {
+function blockOf(face: NoteFace, { kind, height }: CardLayout["blocks"][number]): ReactNode {
   if (kind === "photo") return <CardPhoto face={face} />;
   if (kind === "voice") return <CardVoice face={face} />;
   if (kind === "link") return face.link && <CardLink link={face.link} />;
-  return kind === "locked" && <LockedFace />;
+  if (kind === "drawing") return <CardDrawing drawingId={face.drawingIds[0] ?? ""} height={height} />;
+  return <LockedFace />;
 }
 
 /** All of a card but its words. */

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { Platform } from "react-native";
 import {
   CheckCircleIcon,
+  ClipboardIcon,
   ListBulletIcon,
   MagnifyingGlassMinusIcon,
   MagnifyingGlassPlusIcon,
@@ -15,6 +16,7 @@ import { t } from "@/libs/i18n";
 import { selectBounds } from "@/store/canvas/content";
 import { menuSet, selectionSet } from "@/store/canvas/slice";
 import { listViewSet } from "@/store/device/slice";
+import { pasteFromClipboard } from "@/store/share/actions";
 
 import { MenuSheet } from "../../ui/MenuSheet";
 import type { Pilot } from "../camera/useCamera";
@@ -31,6 +33,7 @@ export function ToolsMenu({ pilot, at, onClose }: { pilot: Pilot; at?: BoardPoin
       title={t("canvas.tools")}
       items={[
         at !== undefined && { label: t("canvas.noteHere"), icon: PlusIcon, onPress: () => act(writeNewNote(at)) },
+        { label: t("canvas.paste"), icon: ClipboardIcon, onPress: () => act(pasteFromClipboard()) },
         hasItems && { label: t("canvas.selection.several"), icon: CheckCircleIcon, onPress: () => dispatch(selectionSet([])) },
         { label: t("canvas.frame.new"), icon: FrameIcon, onPress: () => dispatch(menuSet({ kind: "newFrame", at })) },
         { label: t("canvas.zoomIn"), icon: MagnifyingGlassPlusIcon, onPress: () => pilot.zoomBy(2) },
