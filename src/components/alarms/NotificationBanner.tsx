@@ -8,13 +8,13 @@ import { selectStanding } from "@/store/alarms/slice";
 
 import { Banner } from "../ui/Banner";
 
-/** Says that notifications are denied, and where to allow them. With `offer`, it also offers to ask a first time. */
+/** Says that notifications are denied, and where to allow them. It offers to ask where alarms wait for that, or given `offer`. */
 export function NotificationBanner({ offer = false }: { offer?: boolean }): ReactElement | null {
-  const permission = useAppSelector(selectStanding)?.permission;
+  const { permission, blocked, slotsUsed } = useAppSelector(selectStanding) ?? {};
   const { notifier } = useServices();
   const act = useAction();
 
-  if (permission === "undetermined" && offer) {
+  if (permission === "undetermined" && (offer || (blocked && slotsUsed))) {
     const action = { label: t("alarms.permission.allow"), onPress: () => act(askToNotify()) };
     return <Banner message={t("alarms.permission.undetermined")} action={action} />;
   }

@@ -5,11 +5,12 @@ import { BellAlertIcon } from "react-native-heroicons/outline";
 import { useAppSelector } from "@/hooks/store";
 import { t } from "@/libs/i18n";
 import { selectStanding } from "@/store/alarms/slice";
+import { selectPlacesNeedAttention } from "@/store/places/slice";
 import type { RootState } from "@/store/root";
 
 import { Row } from "../ui/Row";
 
-function needsAttention(state: RootState): boolean {
+function alarmsNeedAttention(state: RootState): boolean {
   const standing = selectStanding(state);
   return (
     standing !== null &&
@@ -18,7 +19,9 @@ function needsAttention(state: RootState): boolean {
 }
 
 export function RemindersRow(): ReactElement {
-  const verdict = useAppSelector(needsAttention) ? "attention" : "good";
+  const verdict = useAppSelector((state) => alarmsNeedAttention(state) || selectPlacesNeedAttention(state))
+    ? "attention"
+    : "good";
   return (
     <Row
       chevron

@@ -1,4 +1,4 @@
-import { sortBy } from "es-toolkit/array";
+import { sortBy, uniq } from "es-toolkit/array";
 
 import type { NoteFace } from "@/domain/notes/face";
 import type { Alarm } from "@/domain/records";
@@ -21,7 +21,9 @@ export function useWithFaces<Item>(
   items: readonly Item[],
   noteIdOf: (item: Item) => string | null
 ): (Item & { face: NoteFace })[] | undefined {
-  const notes = items.map((item) => ({ noteId: noteIdOf(item) }));
+  const notes = uniq(items.map(noteIdOf))
+    .sort()
+    .map((noteId) => ({ noteId }));
   const faces = useLibraryQuery(
     notes.map(({ noteId }) => noteId).join(),
     (reader) => readLiveFaces(reader, notes),

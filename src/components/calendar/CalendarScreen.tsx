@@ -79,10 +79,9 @@ export function CalendarScreen(): ReactElement {
 const styles = StyleSheet.create({
   list: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.xl },
   today: { minHeight: SIZE.target, paddingHorizontal: SPACE.sm, justifyContent: "center" },
-  // On the narrowest phones the card reaches into the margin, so that each day stays a full target.
   month: {
     width: "100%",
-    minWidth: 7 * SIZE.target + SPACE.sm,
+    minWidth: 7 * SIZE.target,
     alignSelf: "center",
     padding: SPACE.xs,
     borderRadius: RADIUS.bar,

@@ -22,7 +22,7 @@ export interface MonthGridProps {
   onChoose: (day: Wall) => void;
   /** The number of alarms on each day that gets a dot. */
   counts?: ReadonlyMap<Wall, number>;
-  /** Keeps the height of the longest month, so that the arrows of a sheet stay under the thumb. */
+  /** Always shows six weeks, so that the arrows of a sheet stay under the thumb. */
   steady?: boolean;
 }
 
@@ -33,7 +33,8 @@ export function MonthGrid({ month, chosen, onChoose, counts, steady = false }: M
   const weeks = range(corner, steady ? corner + MOST_WEEKS * WEEK : monthStart(month + 1), WEEK);
 
   function cell(day: Wall): ReactElement {
-    if (monthOf(day) !== month) return <View key={day} style={styles.target} />;
+    const isOutside = monthOf(day) !== month;
+    if (isOutside && !steady) return <View key={day} style={styles.target} />;
     const count = counts?.get(day);
     const isChosen = day === chosen;
     const name = formatWall(day, { weekday: "long", day: "numeric", month: "long" });
@@ -56,9 +57,9 @@ export function MonthGrid({ month, chosen, onChoose, counts, steady = false }: M
           ]}
         >
           <Text
-            tone={isChosen ? "onAccent" : day < today ? "muted" : "text"}
+            tone={isChosen ? "onAccent" : day < today || isOutside ? "muted" : "text"}
             maxFontSizeMultiplier={1.4}
-            style={{ fontFamily: isChosen ? FONT.bold : FONT.medium }}
+            style={{ fontFamily: isChosen ? FONT.bold : isOutside ? FONT.regular : FONT.medium }}
           >
             {formatNumber(fieldsOf(day).getUTCDate())}
           </Text>

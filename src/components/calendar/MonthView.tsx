@@ -31,7 +31,7 @@ export function MonthView({ onMonth, ...grid }: MonthGridProps & { onMonth: (mon
   }
 
   return (
-    <View>
+    <View style={styles.view}>
       <View style={styles.header}>
         <Touchable
           aria-label={t("alarms.calendar.chooseMonth", { month: name })}
@@ -67,6 +67,8 @@ export function MonthView({ onMonth, ...grid }: MonthGridProps & { onMonth: (mon
 }
 
 const styles = StyleSheet.create({
+  // On the narrowest phones it reaches into the margin, so that each day stays a full target.
+  view: { width: "100%", minWidth: 7 * SIZE.target, alignSelf: "center" },
   header: { flexDirection: "row", alignItems: "center", gap: SPACE.xs },
   name: { flex: 1, minHeight: SIZE.target, paddingLeft: SPACE.sm, flexDirection: "row", alignItems: "center", gap: 6 },
   words: { flexShrink: 1 },

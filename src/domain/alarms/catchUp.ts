@@ -23,8 +23,11 @@ interface Evidence {
 function latestOf(booking: Booking, now: number, system: Evidence): { came: Booking; rang: boolean } | undefined {
   const { id, kind } = booking;
   const here = kind === "timer" ? booking.at : instantOf(booking.wall);
+  const inTraySince = (due: number): boolean =>
+    system.delivered.some((ring) => ring.id === id && ring.at >= due - millisecondsInHour);
   if (!repeats(kind)) {
-    const rang = !system.pending.some((message) => message.id === id);
+    const isGone = !system.pending.some((message) => message.id === id);
+    const rang = isGone && (booking.at <= now || inTraySince(here));
     const at = here <= now || !rang ? here : booking.at;
     return at <= now ? { came: { ...booking, at }, rang } : undefined;
   }
@@ -38,8 +41,7 @@ function latestOf(booking: Booking, now: number, system: Evidence): { came: Book
     const sooner = Math.min(atHere, atThere);
     if (sooner > now) return latest;
     const keptItsInstant = wall === booking.wall && !system.followsZone;
-    const inTray = system.delivered.some((ring) => ring.id === id && ring.at >= sooner - millisecondsInHour);
-    const rang = Math.max(atHere, atThere) <= now || (keptItsInstant ? atThere <= now : inTray);
+    const rang = Math.max(atHere, atThere) <= now || (keptItsInstant ? atThere <= now : inTraySince(sooner));
     if (rang || atHere <= now) latest = { came: { ...booking, wall, at: atHere <= now ? atHere : atThere }, rang };
   }
 }

@@ -28,7 +28,10 @@ export const externalCalendar = (): ExternalCalendar => ({
   kind: "device",
   knowsMonthEnds: Platform.OS === "ios",
   hasAccess: async () => (await Calendar.getCalendarPermissions()).granted,
-  requestAccess: async () => (await Calendar.requestCalendarPermissions()).granted,
+  async requestAccess() {
+    if (!(await Calendar.requestCalendarPermissions()).granted) throw new Refusal("alarms.external.denied");
+    await usualCalendar();
+  },
   async add({ title, body, start, rule }) {
     const calendar = await usualCalendar();
     const event = await calendar.createEvent({

@@ -9,7 +9,8 @@ interface DeviceCalendar {
   /** Whether a rule can say "the last day of the month". */
   knowsMonthEnds: boolean;
   hasAccess(): Promise<boolean>;
-  requestAccess(): Promise<boolean>;
+  /** Refuses, with the reason, unless events can then be added. */
+  requestAccess(): Promise<void>;
   /** Gives the new event's id. */
   add(event: WordedEvent): Promise<string>;
   remove(eventId: string): Promise<void>;

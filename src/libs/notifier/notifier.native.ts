@@ -30,8 +30,13 @@ async function declareChannelAndButtons(): Promise<void> {
   ]);
 }
 
-async function permissionOf({ granted, status }: Notifications.NotificationPermissionsStatus): Promise<NotifierPermission> {
-  if (!granted) return status === "undetermined" ? "undetermined" : "denied";
+async function permissionOf({
+  granted,
+  status,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): Promise<NotifierPermission> {
+  // Android reports "denied" before it has ever asked.
+  if (status !== "granted") return canAskAgain && !granted ? "undetermined" : "denied";
   // Android lets the user silence the channel and leave the app's permission on.
   const channel = Platform.OS === "android" ? await Notifications.getNotificationChannelAsync(CHANNEL) : null;
   return channel?.importance === Notifications.AndroidImportance.NONE ? "denied" : "granted";

@@ -25,9 +25,10 @@ export const settle =
 
 export const answerRing =
   (delivery: Delivery, answer: Answer): AppThunk =>
-  (dispatch, _getState, { now }) => {
-    if (answer === "snooze" && isInFront())
-      dispatch(noticeShown({ text: t("alarms.snoozed", { time: formatTime(snoozeEnd(now())) }) }));
+  async (dispatch, _getState, { now }) => {
+    const snooze = answer === "snooze";
+    const time = formatTime(snoozeEnd(now()));
     if (answer === "open") dispatch(openingSet({ delivery, asked: true }));
-    return dispatch(settle([delivery], { snooze: answer === "snooze" }));
+    await dispatch(settle([delivery], { snooze }));
+    if (snooze && isInFront()) dispatch(noticeShown({ text: t("alarms.snoozed", { time }) }));
   };

@@ -1,7 +1,9 @@
 import { isSameDay } from "date-fns/isSameDay";
 import { debounce, once } from "es-toolkit/function";
 
+import { changesOf } from "@/domain/records";
 import { coalesce } from "@/libs/async/coalesce";
+import type { Commit } from "@/libs/database";
 import { changesAlarms, rewordsAlarms } from "@/libs/database/alarms";
 import { isInFront, onEnterFront, onLeaveFront } from "@/libs/foreground";
 
@@ -20,6 +22,16 @@ const CLOCK_CHECK_MS = 20_000;
 export const refreshAlarms = (): AppThunk => async (dispatch) => {
   await Promise.all([dispatch(reconcileAlarms()), dispatch(reconcileCalendar())]);
 };
+
+/** What rang before its note was locked must not go on showing the note's text in the tray. */
+const hideNewlyLocked =
+  ({ changes }: Commit): AppThunk =>
+  async (_dispatch, _getState, { notifier }) => {
+    const locked = changesOf("notes", changes).filter(({ before, after }) => after?.locked && before?.locked === false);
+    for (const { id, noteId } of locked.length > 0 ? await notifier.delivered() : []) {
+      if (locked.some((change) => change.id === noteId)) await notifier.dismiss(id);
+    }
+  };
 
 export const watchAlarms: Watcher = (dispatch, getState, { library, notifier, now }) => {
   const report = (error: unknown): void => void dispatch(reportFailure(error));
@@ -63,6 +75,7 @@ export const watchAlarms: Watcher = (dispatch, getState, { library, notifier, no
       },
     }),
     library.subscribe((commit) => {
+      dispatch(hideNewlyLocked(commit)).catch(report);
       if (changesAlarms(commit)) void refresh();
       else if (rewordsAlarms(commit)) void (isInFront() ? refreshAfterTyping() : refresh());
     }),

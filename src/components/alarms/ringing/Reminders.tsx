@@ -1,10 +1,10 @@
 import { usePathname } from "expo-router";
-import { useEffect, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { RADIUS, SIZE, SPACE } from "@/constants/theme";
-import { useAction, useAppDispatch, useAppSelector } from "@/hooks/store";
+import { useAction, useAppDispatch, useAppSelector, useServices } from "@/hooks/store";
 import { usePalette } from "@/hooks/usePalette";
 import { settle } from "@/store/alarms/answer";
 import { openingSet, selectMissed, selectRinging, selectToOpen } from "@/store/alarms/slice";
@@ -14,9 +14,8 @@ import { MissedList } from "./MissedList";
 import { RingBanner } from "./RingBanner";
 
 /** Opens the note that a reminder asks for. Unasked, it does so only from the canvas, where it interrupts nothing. */
-function useNoteOpening(): void {
+function useNoteOpening(onCanvas: boolean): void {
   const toOpen = useAppSelector(selectToOpen);
-  const onCanvas = usePathname() === "/";
   const dispatch = useAppDispatch();
   const act = useAction();
 
@@ -30,17 +29,15 @@ function useNoteOpening(): void {
   }, [toOpen, onCanvas, dispatch, act]);
 }
 
-/** What rings or was missed, over every screen. It never takes the focus. */
-export function Reminders(): ReactElement | null {
+function Panel({ inNote }: { inNote: boolean }): ReactElement | null {
   const [ring, ...waiting] = useAppSelector(selectRinging);
   const missed = useAppSelector(selectMissed);
-  // The list waits while one of its notes is read.
-  const inNote = usePathname().startsWith("/note/");
+  const [screenOpenedAt] = useState(useServices().now);
   const insets = useSafeAreaInsets();
   const palette = usePalette();
-  useNoteOpening();
 
-  if (!ring && (missed.length === 0 || inNote)) return null;
+  // The list waits while a note is read, unless it has grown since that was opened.
+  if (!ring && !missed.some(({ at }) => !inNote || at > screenOpenedAt)) return null;
   return (
     <View style={[styles.place, { top: insets.top + SPACE.sm }]}>
       <View style={[styles.panel, { backgroundColor: palette.surface, borderColor: palette.line, boxShadow: palette.shadow }]}>
@@ -48,6 +45,13 @@ export function Reminders(): ReactElement | null {
       </View>
     </View>
   );
+}
+
+/** What rings or was missed, over every screen. It never takes the focus. */
+export function Reminders(): ReactElement {
+  const path = usePathname();
+  useNoteOpening(path === "/");
+  return <Panel key={path} inNote={path.startsWith("/note/")} />;
 }
 
 const styles = StyleSheet.create({

@@ -49,7 +49,8 @@ export function RingBanner({ ring, waiting }: { ring: Ring; waiting: number }): 
           <Chip selected label={t("alarms.ringing.open")} onPress={() => act(answerRing(ring, "open"))} style={styles.answer} />
         )}
         <Chip
-          label={t("alarms.snooze", { minutes: SNOOZE_MINUTES })}
+          label={t("alarms.ringing.snooze")}
+          aria-label={t("alarms.snooze", { minutes: SNOOZE_MINUTES })}
           onPress={() => act(answerRing(ring, "snooze"))}
           style={styles.answer}
         />

@@ -1,7 +1,8 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { Linking } from "react-native";
 import { CalendarDaysIcon } from "react-native-heroicons/outline";
 
+import { useSubmit } from "@/hooks/useSubmit";
 import { externalCalendar } from "@/libs/calendar";
 import { t } from "@/libs/i18n";
 
@@ -9,15 +10,11 @@ import { Banner } from "../../ui/Banner";
 import { SwitchRow } from "../../ui/SwitchRow";
 
 export function CalendarSwitch({ on, onChange }: { on: boolean; onChange: (on: boolean) => void }): ReactElement {
-  const [denied, setDenied] = useState(false);
   const calendar = externalCalendar();
-
-  async function toggle(wanted: boolean): Promise<void> {
-    onChange(wanted);
-    const refused = wanted && calendar.kind === "device" && !(await calendar.requestAccess().catch(() => false));
-    setDenied(refused);
-    if (refused) onChange(false);
-  }
+  const { submit, busy, error } = useSubmit(async () => {
+    if (!on && calendar.kind === "device") await calendar.requestAccess();
+    onChange(!on);
+  });
 
   return (
     <>
@@ -25,13 +22,13 @@ export function CalendarSwitch({ on, onChange }: { on: boolean; onChange: (on: b
         icon={CalendarDaysIcon}
         label={t("alarms.external.add")}
         detail={on && calendar.kind === "file" ? t("alarms.external.asFile") : undefined}
-        on={on}
-        onChange={toggle}
+        on={on || busy}
+        onChange={() => submit()}
       />
-      {denied && (
+      {error !== undefined && (
         <Banner
           warning
-          message={t("alarms.external.denied")}
+          message={error}
           action={{ label: t("common.openSystemSettings"), onPress: () => Linking.openSettings() }}
         />
       )}

@@ -12,6 +12,9 @@ import { formatDay, formatMoment, formatTime } from "@/libs/locale";
 import { Text } from "../../ui/Text";
 import type { AlarmForm } from "./useAlarmForm";
 
+/** Some locales put a comma inside a date. */
+const listed = (dates: string[]): string => dates.join(dates.some((date) => date.includes(",")) ? "; " : ", ");
+
 function nextInWords(schedule: Schedule, now: number): string {
   if (Object.keys(faultsOf(schedule, now)).length > 0) return t("alarms.sheet.noNext");
   const instants = upcoming([schedule], 3, now).map(({ wall }) => instantOf(wall));
@@ -19,8 +22,8 @@ function nextInWords(schedule: Schedule, now: number): string {
   const [time, ...otherTimes] = new Set(instants.map(formatTime));
   const times =
     otherTimes.length > 0
-      ? instants.map((instant) => formatMoment(instant, now)).join(", ")
-      : t("alarms.sheet.timesAt", { days: instants.map((instant) => formatDay(instant, now)).join(", "), time });
+      ? listed(instants.map((instant) => formatMoment(instant, now)))
+      : t("alarms.sheet.timesAt", { days: listed(instants.map((instant) => formatDay(instant, now))), time });
   return `${t("alarms.sheet.next", { times })} · ${t("alarms.slots", { count: slotsOf(schedule) })}`;
 }
 

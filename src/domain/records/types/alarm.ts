@@ -12,18 +12,22 @@ const onTheCalendar = v.check(
   "There is no such date"
 );
 
+export const scheduleFields = {
+  /** Wall-clock date and time, "2027-01-31T09:00", wherever the device is. Nothing rings before it. */
+  start: v.pipe(v.string(), v.isoDateTime(), onTheCalendar),
+  repeat: v.picklist(REPEATS),
+  every: wholeBetween(1, MAX_EVERY),
+  /** 0 is Sunday. */
+  weekdays: v.array(wholeBetween(0, 6)),
+  /** The last day that may ring. */
+  end: v.nullable(v.pipe(v.string(), v.isoDate(), onTheCalendar)),
+};
+
 export const alarms = declareRecord(
   {
     schedule: {
       noteId: id,
-      /** Wall-clock date and time, "2027-01-31T09:00", wherever the device is. Nothing rings before it. */
-      start: v.pipe(v.string(), v.isoDateTime(), onTheCalendar),
-      repeat: v.picklist(REPEATS),
-      every: wholeBetween(1, MAX_EVERY),
-      /** 0 is Sunday. */
-      weekdays: v.array(wholeBetween(0, 6)),
-      /** The last day that may ring. */
-      end: v.nullable(v.pipe(v.string(), v.isoDate(), onTheCalendar)),
+      ...scheduleFields,
       inCalendar: v.boolean(),
       createdAt: instant,
     },
