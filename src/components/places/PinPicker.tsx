@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactElement } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { ViewfinderCircleIcon } from "react-native-heroicons/outline";
 
 import { RADIUS, SPACE } from "@/constants/theme";
@@ -18,6 +18,8 @@ import { ErrorText } from "../ui/ErrorText";
 import { Field } from "../ui/Field";
 import { PlaceMap } from "./PlaceMap";
 
+const SHORT_SCREEN = 760;
+
 interface Props {
   draft: PlaceDraft;
   /** What the draft's coordinates say, if anything. */
@@ -35,6 +37,7 @@ export function PinPicker({ draft, pin, error, onChange }: Props): ReactElement 
   const { position } = useAppSelector(selectPlaces);
   const savedPlaces = useAppSelector(selectSavedPlaces);
   const picked = savedPlaces.find((place) => pin && place.name === draft.name && isSamePosition(place, pin));
+  const mapHeight = useWindowDimensions().height < SHORT_SCREEN ? 170 : 230;
   const moves = useRef(0);
 
   const here = useSubmit(async () => {
@@ -46,6 +49,7 @@ export function PinPicker({ draft, pin, error, onChange }: Props): ReactElement 
 
   function movePin(coordinates: string, fields?: Partial<PlaceDraft>): void {
     moves.current += 1;
+    here.clearError();
     // A saved place's name stays behind, or Save would move that place.
     onChange({ coordinates, ...(picked && { name: "" }), ...fields });
   }
@@ -72,7 +76,7 @@ export function PinPicker({ draft, pin, error, onChange }: Props): ReactElement 
         ))}
       </ScrollView>
       <ErrorText message={here.error} />
-      <View style={[styles.map, { backgroundColor: palette.ground }]}>
+      <View style={[styles.map, { height: mapHeight, backgroundColor: palette.ground }]}>
         <PlaceMap
           circle={pin && { ...pin, radiusM: draft.radiusM }}
           user={position}
@@ -83,7 +87,7 @@ export function PinPicker({ draft, pin, error, onChange }: Props): ReactElement 
       <View style={styles.fields}>
         <Field
           label={t("places.coordinates")}
-          placeholder={t("places.coordinatesExample")}
+          placeholder={t("places.coordinatesHint")}
           value={draft.coordinates}
           aria-invalid={Boolean(error)}
           autoCapitalize="none"
@@ -109,7 +113,7 @@ const styles = StyleSheet.create({
   picker: { gap: SPACE.sm },
   strip: { marginHorizontal: -SPACE.lg, marginTop: -SPACE.sm },
   chips: { paddingHorizontal: SPACE.lg, gap: SPACE.sm },
-  map: { height: 230, borderRadius: RADIUS.bar, overflow: "hidden" },
+  map: { borderRadius: RADIUS.bar, overflow: "hidden" },
   fields: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm, marginTop: SPACE.xs },
   coordinates: { flexGrow: 3, flexBasis: 170 },
   name: { flexGrow: 2, flexBasis: 100 },

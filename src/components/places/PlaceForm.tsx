@@ -4,12 +4,13 @@ import { StyleSheet, View } from "react-native";
 import { SPACE } from "@/constants/theme";
 import { coordinatesIn } from "@/domain/places/coordinates";
 import type { LocationReminder } from "@/domain/records";
-import { useAction, useAppDispatch } from "@/hooks/store";
+import { useAction, useAppDispatch, useAppSelector } from "@/hooks/store";
 import { useSubmit } from "@/hooks/useSubmit";
 import { t } from "@/libs/i18n";
 import { locator } from "@/libs/location";
 import { askToNotify } from "@/store/alarms/actions";
 import { removePlace, savePlace, type PlaceDraft } from "@/store/places/actions";
+import { selectPlaces } from "@/store/places/slice";
 
 import { NotificationBanner } from "../alarms/NotificationBanner";
 import { Button } from "../ui/Button";
@@ -36,6 +37,7 @@ const TRIGGERS = (["enter", "leave"] as const).map((value) => ({ value, label: t
 export function PlaceForm({ noteId, place, onClose }: PlaceFormProps): ReactElement {
   const dispatch = useAppDispatch();
   const act = useAction();
+  const { access } = useAppSelector(selectPlaces);
   const { draft, change, forget } = usePlaceDraft(noteId, place);
   const { submit, busy, error, clearError } = useSubmit(async () => {
     await dispatch(savePlace(noteId, draft, place));
@@ -69,7 +71,7 @@ export function PlaceForm({ noteId, place, onClose }: PlaceFormProps): ReactElem
       {place && <SwitchRow label={t("places.switchedOn")} on={draft.active} onChange={(active) => edit({ active })} />}
       <AccessBanner />
       <NotificationBanner />
-      {!locator.worksClosed && (
+      {!locator.worksClosed && access === "always" && (
         <Text variant="detail" tone="muted">
           {t("places.access.browserLimit")}
         </Text>

@@ -4,7 +4,7 @@ import { uniqBy } from "es-toolkit/array";
 import type { Position } from "@/domain/places/geo";
 import { circleKey } from "@/domain/places/regions";
 import type { LocationReminder, SavedPlace } from "@/domain/records";
-import type { LocationAccess } from "@/libs/location";
+import { locator, type LocationAccess } from "@/libs/location";
 
 import { selectStanding } from "../alarms/slice";
 import { rootReducer, type RootState } from "../root";
@@ -54,7 +54,8 @@ export const { selectPlaces, selectPlacesNeedAttention } = slice.injectInto(root
 
 export function selectPlaceStatus(state: RootState, reminder: LocationReminder): PlaceStatus {
   if (!reminder.active) return "off";
-  if (selectStanding(state)?.blocked) return "noPermission";
+  // A browser rings with the app's own banner, which needs no permission to notify.
+  if (locator.worksClosed && selectStanding(state)?.blocked) return "noPermission";
   const places = selectPlaces(state);
   return obstacleIn(places) ?? (places.waiting.includes(circleKey(reminder)) ? "waiting" : "watching");
 }

@@ -1,10 +1,9 @@
-import { clamp } from "es-toolkit/math";
 import type { ReactElement } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
 import { ArrowUpIcon, MapPinIcon } from "react-native-heroicons/outline";
 
 import { NOTE_COLORS, ON_NOTE } from "@/constants/noteColors";
-import { SPACE } from "@/constants/theme";
+import { RADIUS, SPACE } from "@/constants/theme";
 import { distanceM, type Circle, type Position } from "@/domain/places/geo";
 import { pointOf, type SketchFrame, type SketchPoint } from "@/domain/places/sketch";
 import type { SavedPlace } from "@/domain/records";
@@ -16,7 +15,7 @@ import { Text } from "../../ui/Text";
 import { formatDistance } from "../words";
 
 const PIN_SIZE = 32;
-const CAPTION = { width: 150, height: 18 };
+const CAPTION = { gap: 10, height: 18 };
 const SCALE = { lengthsM: [5000, 2000, 1000, 500, 200, 100, 50], widest: 72 };
 
 interface InFrame {
@@ -33,14 +32,15 @@ const disc = ({ x, y }: SketchPoint, radius: number): ViewStyle => ({
 
 /** Words under a mark, or over it where there is no room, and always within the frame. */
 function Caption({ frame, point: { x, y }, text }: InFrame & { point: SketchPoint; text: string }): ReactElement {
-  const left = clamp(x - CAPTION.width / 2, SPACE.md, frame.width - CAPTION.width - SPACE.md);
-  const top = y + SPACE.md + CAPTION.height <= frame.height + 1 ? y + 10 : y - SPACE.md - CAPTION.height;
-  const offCentre = x - (left + CAPTION.width / 2);
-  const textAlign = Math.abs(offCentre) < SPACE.xl ? "center" : offCentre < 0 ? "left" : "right";
+  const top = y + CAPTION.gap + CAPTION.height <= frame.height ? y + CAPTION.gap : y - SPACE.md - CAPTION.height;
   return (
-    <Text variant="detail" tone="muted" numberOfLines={1} style={[styles.caption, { left, top, textAlign }]}>
-      {text}
-    </Text>
+    <View style={[styles.captionRow, { top }]}>
+      <View style={{ flex: x }} />
+      <Text variant="detail" tone="muted" numberOfLines={1} style={[styles.caption, { backgroundColor: usePalette().ground }]}>
+        {text}
+      </Text>
+      <View style={{ flex: frame.width - x }} />
+    </View>
   );
 }
 
@@ -110,7 +110,8 @@ const styles = StyleSheet.create({
   // Its tip marks the centre.
   pin: { transform: [{ translateY: -0.4 * PIN_SIZE }] },
   user: { backgroundColor: NOTE_COLORS.sky },
-  caption: { position: "absolute", width: CAPTION.width },
+  captionRow: { position: "absolute", left: 0, right: 0, flexDirection: "row" },
+  caption: { maxWidth: "60%", paddingHorizontal: 6, borderRadius: RADIUS.small },
   scale: { position: "absolute", top: SPACE.md, right: SPACE.md, alignItems: "flex-end", gap: 2 },
   bar: { height: 5, borderWidth: 1, borderTopWidth: 0 },
 });
