@@ -8,7 +8,7 @@ import { RADIUS, SPACE } from "@/constants/theme";
 import type { LinkCard } from "@/domain/records";
 import { Refusal } from "@/domain/refusal";
 import { useAction } from "@/hooks/store";
-import { useLibraryQuery } from "@/hooks/useLibraryQuery";
+import { useNoteParts } from "@/hooks/useNoteParts";
 import { t } from "@/libs/i18n";
 import { openLink } from "@/libs/links/openLink";
 import { fillLinkCard, removeLinkCard } from "@/store/links/actions";
@@ -54,11 +54,7 @@ function LinkRow({ link }: { link: LinkCard }): ReactElement {
 
 /** A note's link cards, oldest first. */
 export function NoteLinks({ noteId }: { noteId: string }): ReactElement {
-  const links = useLibraryQuery(
-    `links/${noteId}`,
-    async (reader) => (await reader.children("linkCards", [noteId])).sort((one, other) => one.createdAt - other.createdAt),
-    ({ types }) => types.has("linkCards")
-  );
+  const links = useNoteParts("linkCards", noteId);
   return (
     <>
       {links?.map((link) => (

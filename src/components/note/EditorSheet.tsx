@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { AlarmSheet } from "../alarms/AlarmSheet";
+import { DrawingLayer } from "../drawing/DrawingLayer";
 import { LinkDialog } from "../links/LinkDialog";
 import { PlaceSheet } from "../places/PlaceSheet";
 import { TagSheet } from "../tags/TagSheet";
@@ -16,6 +17,7 @@ const NOTE_SHEETS = {
   place: PlaceSheet,
   voice: VoiceRecorder,
   merge: MergeClipsSheet,
+  drawing: DrawingLayer,
   link: LinkDialog,
 };
 

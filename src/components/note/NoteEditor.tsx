@@ -13,6 +13,7 @@ import { t } from "@/libs/i18n";
 import { selectStage } from "@/store/editor/stage";
 
 import { NoteAttachments } from "../attachments/NoteAttachments";
+import { NoteDrawings } from "../drawing/NoteDrawings";
 import { NoteLinks } from "../links/NoteLinks";
 import { goBack } from "../navigation/goBack";
 import { Scrim } from "../ui/Scrim";
@@ -55,8 +56,8 @@ export function NoteEditor(): ReactElement {
       {!wide && shown && <StatusBar style="dark" />}
       <KeyboardAvoidingView behavior="padding" enabled={shown} keyboardVerticalOffset={-insets.bottom} style={styles.room}>
         <View
-          role={shown ? "main" : undefined}
-          aria-label={shown ? t("editor.name") : undefined}
+          role="main"
+          aria-label={t("editor.name")}
           onAccessibilityEscape={goBack}
           style={[
             styles.paper,
@@ -79,6 +80,7 @@ export function NoteEditor(): ReactElement {
               below={
                 shown && (
                   <Fragment key={editor.note.id}>
+                    <NoteDrawings noteId={editor.note.id} />
                     <NoteAttachments noteId={editor.note.id} />
                     <NoteLinks noteId={editor.note.id} />
                   </Fragment>

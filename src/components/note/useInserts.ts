@@ -6,6 +6,7 @@ import {
   MapPinIcon,
   MicrophoneIcon,
   PaperClipIcon,
+  PencilIcon,
   PhotoIcon,
   TagIcon,
 } from "react-native-heroicons/outline";
@@ -23,6 +24,7 @@ const INSERTS = {
   document: { icon: PaperClipIcon, color: "sand", pick: "documents" },
   voice: { icon: MicrophoneIcon, color: "rose", sheet: "voice" },
   link: { icon: LinkIcon, color: "iris", sheet: "link" },
+  drawing: { icon: PencilIcon, color: "apricot", sheet: "drawing" },
   alarm: { icon: BellIcon, color: "butter", sheet: "alarm" },
   place: { icon: MapPinIcon, color: "mint", sheet: "place" },
   tags: { icon: TagIcon, color: "lilac", sheet: "tags" },

@@ -29,8 +29,8 @@ interface Props {
 
 export function Toolbar({ editor: { note, formats, page }, onSheet, onCover }: Props): ReactElement {
   const [tray, setTray] = useState<"text" | "lists">();
-  const { photo, voice, link, alarm } = useInserts(note.id, onSheet);
-  const atHand = useWindowDimensions().width < ROOM_FOR_ALL ? [photo, voice, alarm] : [photo, voice, link, alarm];
+  const { photo, voice, drawing, alarm } = useInserts(note.id, onSheet);
+  const atHand = useWindowDimensions().width < ROOM_FOR_ALL ? [photo, voice, alarm] : [photo, voice, drawing, alarm];
   const opener = (name: typeof tray): object => ({
     "aria-expanded": tray === name,
     onPress: () => setTray(tray === name ? undefined : name),
