@@ -51,7 +51,6 @@ export function FavouriteList(): ReactElement {
       ) : (
         <FlashList
           data={faces}
-          keyExtractor={({ id }) => id}
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.list}
           ListHeaderComponent={

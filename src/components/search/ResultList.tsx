@@ -12,9 +12,7 @@ import { FIRST_ROWS, type Results } from "./useResults";
 
 const FOOTER = <AdSlot place="search" />;
 
-/** Rows keep their places from one keystroke to the next, so only their words are drawn again. */
-const byPlace = (_noteId: string, index: number): string => String(index);
-
+/** Rows go by their place, not their note, so a keystroke draws only their words again. */
 export const ResultList = memo(function ResultList({
   results,
   onOpen,
@@ -42,7 +40,6 @@ export const ResultList = memo(function ResultList({
         drawDistance={ROW_HEIGHT}
         onEndReached={() => rows < noteIds.length && setReach({ searched, rows: rows * 8 })}
         onEndReachedThreshold={0.25}
-        keyExtractor={byPlace}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         ListFooterComponent={rows >= noteIds.length ? FOOTER : null}

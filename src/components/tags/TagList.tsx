@@ -34,9 +34,9 @@ export function TagList(): ReactElement | null {
   return (
     <>
       <SearchField label={t("tags.find")} value={typed} onChangeText={setTyped} style={styles.field} />
+      {/* Rows go by their place, not their id, so that the Tab key follows the order on screen after a change. */}
       <FlashList
         data={tagsLike(tags, typed)}
-        keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
