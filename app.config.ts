@@ -31,6 +31,8 @@ const config: ExpoConfig = {
       backgroundColor: development ? "#B9BEF7" : NAVY,
     },
     permissions: ["USE_EXACT_ALARM", "SCHEDULE_EXACT_ALARM"],
+    // Libraries declare these for features that Corkbell does not use.
+    blockedPermissions: ["SYSTEM_ALERT_WINDOW", "READ_MEDIA_IMAGES"].map((name) => `android.permission.${name}`),
   },
   web: { output: "single", favicon: asset("splash") },
   plugins: [
@@ -58,6 +60,7 @@ const config: ExpoConfig = {
         locationAlwaysAndWhenInUsePermission:
           "Corkbell rings a note when you arrive at or leave its place, also while the app is closed. Where you go stays on this device.",
         locationAlwaysPermission: false,
+        motionUsagePermission: false,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: false,

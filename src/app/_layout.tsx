@@ -4,6 +4,7 @@ import { Platform } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 
+import { AccountSwitch } from "@/components/account/AccountSwitch";
 import { Reminders } from "@/components/alarms/ringing/Reminders";
 import { NewNoteShortcut } from "@/components/canvas/NewNoteShortcut";
 import { RecoveryScreen } from "@/components/feedback/Interruption";
@@ -49,6 +50,7 @@ export default function RootLayout(): ReactElement {
           <EditorHost />
           <ShareHost />
           <NoticeBar />
+          <AccountSwitch />
           <Reminders />
           <LockHost />
           <NewNoteShortcut />

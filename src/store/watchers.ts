@@ -1,6 +1,8 @@
+import { watchAccount } from "./account/watch";
 import { watchAlarms } from "./alarms/watch";
 import { watchAttachments } from "./attachments/watch";
 import { watchPurchases } from "./billing/watch";
+import { watchDrawings } from "./drawing/actions";
 import { watchDrafts } from "./editor/drafts";
 import { watchHistory } from "./history/keep";
 import { watchLock } from "./lock/gate";
@@ -21,6 +23,8 @@ const WATCHERS: Watcher[] = [
   watchPurchases,
   watchAttachments,
   watchShares,
+  watchDrawings,
+  watchAccount,
 ];
 
 /** Starts all that goes on while the app is open. */

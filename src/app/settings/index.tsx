@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { InformationCircleIcon } from "react-native-heroicons/outline";
 
+import { AccountGroup } from "@/components/account/AccountGroup";
 import { RemindersRow } from "@/components/alarms/RemindersRow";
 import { RemoveAdsRow, RestorePurchaseRow } from "@/components/billing/PurchaseRows";
 import { PasscodeRow } from "@/components/lock/PasscodeRow";
@@ -16,6 +17,7 @@ import { t } from "@/libs/i18n";
 export default function SettingsRoute(): ReactElement {
   return (
     <Screen title={t("common.sections.settings")}>
+      <AccountGroup />
       <Group title={t("settings.groups.notes")}>
         <DefaultColorRow />
         <ThemeRow />

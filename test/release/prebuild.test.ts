@@ -1,0 +1,84 @@
+import { execFileSync } from "node:child_process";
+import { cpSync, mkdirSync, readFileSync, rmSync } from "node:fs";
+import path from "node:path";
+import { beforeAll, expect, test } from "vitest";
+
+// Inside the checkout, so that the copy finds the installed packages.
+const PROJECT = path.resolve(".build/prebuild");
+
+const read = (file) => readFileSync(path.join(PROJECT, file), "utf8");
+const all = (text, pattern) => [...text.matchAll(pattern)].map(([, found]) => found).sort();
+const expo = (args, env) =>
+  execFileSync("npx", ["expo", ...args], {
+    cwd: PROJECT,
+    env: { ...process.env, CI: "1", ...env },
+    encoding: "utf8",
+    stdio: "pipe",
+  });
+
+beforeAll(() => {
+  rmSync(PROJECT, { recursive: true, force: true });
+  mkdirSync(PROJECT, { recursive: true });
+  for (const input of ["app.config.ts", "package.json", "src/assets", "scripts/plugins"]) {
+    cpSync(input, path.join(PROJECT, input), { recursive: true });
+  }
+  expo(["prebuild", "--no-install"]);
+}, 300_000);
+
+test("Android asks for what the code needs and nothing else", () => {
+  const manifest = read("android/app/src/main/AndroidManifest.xml");
+  expect(all(manifest, /<uses-permission android:name="android\.permission\.(\w+)"(?![^>]*"remove")/g)).toEqual([
+    "ACCESS_BACKGROUND_LOCATION",
+    "ACCESS_COARSE_LOCATION",
+    "ACCESS_FINE_LOCATION",
+    "INTERNET",
+    "MODIFY_AUDIO_SETTINGS",
+    "READ_CALENDAR",
+    "READ_EXTERNAL_STORAGE",
+    "RECORD_AUDIO",
+    "SCHEDULE_EXACT_ALARM",
+    "USE_BIOMETRIC",
+    "USE_EXACT_ALARM",
+    "USE_FINGERPRINT",
+    "VIBRATE",
+    "WRITE_CALENDAR",
+    "WRITE_EXTERNAL_STORAGE",
+  ]);
+  expect(all(manifest, /android\.intent\.action\.(SEND\w*)/g)).toEqual(["SEND", "SEND_MULTIPLE"]);
+  expect(manifest).toContain('android:scheme="corkbell"');
+});
+
+test("iOS explains each permission in Corkbell's own words, and has its background modes and share extension", () => {
+  const info = read("ios/Corkbell/Info.plist");
+  const permissions = [
+    "Calendars",
+    "CalendarsFullAccess",
+    "Camera",
+    "FaceID",
+    "LocationAlwaysAndWhenInUse",
+    "LocationWhenInUse",
+    "Microphone",
+    "PhotoLibrary",
+  ];
+  expect(all(info, /<key>NS(\w+)UsageDescription</g)).toEqual(permissions);
+  expect(all(info, /<key>NS(\w+)UsageDescription<\/key>\s*<string>Corkbell /g)).toEqual(permissions);
+
+  const [modes] = all(info, /UIBackgroundModes<\/key>\s*<array>(.*?)<\/array>/gs);
+  expect(all(modes, /<string>(\w+)/g)).toEqual(["fetch", "location", "processing"]);
+  const shared = all(read("ios/expo-sharing-extension/Info.plist"), /NSExtensionActivationSupports(Text|WebURL|Image|File)/g);
+  expect(shared).toEqual(["File", "Image", "Text", "WebURL"]);
+});
+
+test("a development build installs beside the release", () => {
+  const identity = (env) => {
+    const { name, scheme, ios, android } = JSON.parse(expo(["config", "--json"], env));
+    return [name, scheme, ios.bundleIdentifier, android.package];
+  };
+  expect(identity({})).toEqual(["Corkbell", "corkbell", "app.corkbell", "app.corkbell"]);
+  expect(identity({ CORKBELL_VARIANT: "development" })).toEqual([
+    "Corkbell Dev",
+    "corkbell-dev",
+    "app.corkbell.dev",
+    "app.corkbell.dev",
+  ]);
+});
