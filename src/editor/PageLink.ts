@@ -1,4 +1,4 @@
-import type { HostMessage, PageMessage } from "./messages";
+import type { FocusOptions, HostMessage, PageMessage } from "./messages";
 
 /** The iframe or WebView that holds the page. */
 export interface PagePort {
@@ -13,6 +13,9 @@ export class PageLink {
   private port: PagePort | null = null;
   private readonly listeners = new Set<(message: PageMessage) => void>();
   private readonly pings: (() => void)[] = [];
+
+  /** `fontScale` is the system's text size, which a page cannot find out by itself. */
+  constructor(readonly fontScale = 1) {}
 
   readonly connect = (port: PagePort | null): void => {
     this.port = port;
@@ -38,8 +41,8 @@ export class PageLink {
     if (this.ready) this.port?.post(JSON.stringify(message));
   }
 
-  focus(at?: "start" | "end"): void {
-    this.send({ type: "focus", at });
+  focus(how: FocusOptions = {}): void {
+    this.send({ type: "focus", ...how });
     if (this.ready) this.port?.focus();
   }
 

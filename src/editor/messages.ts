@@ -44,13 +44,20 @@ export interface BlockSplice {
   blocks: string[];
 }
 
+export interface FocusOptions {
+  /** Without it, the caret stays where it was. */
+  at?: "start" | "end";
+  /** Keeps an on-screen keyboard down until the text is tapped. */
+  quietly?: boolean;
+}
+
 export type HostMessage =
   | { type: "open"; body: string; look: PageLook; words: PageWords }
   | { type: "close" }
   /** Text that changed elsewhere. The page takes it only if it has sent no more than `seen` edits. */
   | { type: "offer"; body: string; stamp: string; seen: number }
   | { type: "look"; look: PageLook }
-  | { type: "focus"; at?: "start" | "end" }
+  | ({ type: "focus" } & FocusOptions)
   | { type: "prepend"; text: string }
   | { type: "format"; command: FormatCommand }
   | { type: "travel"; direction: "undo" | "redo" }

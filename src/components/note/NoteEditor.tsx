@@ -1,6 +1,6 @@
 import { StatusBar } from "expo-status-bar";
 import { Fragment, useEffect, useState, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { PixelRatio, Platform, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView, KeyboardController } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -17,6 +17,7 @@ import { NoteDrawings } from "../drawing/NoteDrawings";
 import { NoteLinks } from "../links/NoteLinks";
 import { goBack } from "../navigation/goBack";
 import { Scrim } from "../ui/Scrim";
+import { EdgeSwipe } from "./EdgeSwipe";
 import { EditorHeader } from "./EditorHeader";
 import { EditorSheet, type SheetName } from "./EditorSheet";
 import { NoteBackground } from "./NoteBackground";
@@ -30,7 +31,7 @@ import { usePageRequests } from "./usePageRequests";
 /** The Note Editor. Only its page outlives a visit: all that shows a note is mounted afresh for each. */
 export function NoteEditor(): ReactElement {
   const stage = useAppSelector(selectStage);
-  const [page] = useState(() => new PageLink());
+  const [page] = useState(() => new PageLink(PixelRatio.getFontScale()));
   const editor = useOpenEditor(page, stage);
   const [sheet, setSheet] = useState<SheetName>();
   const [covered, setCovered] = useState(64);
@@ -91,6 +92,7 @@ export function NoteEditor(): ReactElement {
           </View>
         </View>
       </KeyboardAvoidingView>
+      {shown && Platform.OS === "ios" && <EdgeSwipe />}
       {shown && sheet && (
         <EditorSheet
           name={sheet}

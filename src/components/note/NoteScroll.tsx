@@ -86,7 +86,7 @@ export function NoteScroll({ page, noteId, shown, covered, above, below }: Props
         onResponderRelease={(event) => {
           // A browser would follow the touch with a click, which takes the keyboard away again.
           event.preventDefault();
-          page.focus("end");
+          page.focus({ at: "end" });
         }}
         style={[styles.rest, { minHeight: covered + SPACE.xl }]}
       />

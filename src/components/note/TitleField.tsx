@@ -34,7 +34,7 @@ export function TitleField({ editor, autoFocus }: { editor: OpenEditor; autoFocu
     const { key, isComposing } = event.nativeEvent as { key: string; isComposing?: boolean };
     if (key !== "Enter" || isComposing) return;
     event.preventDefault();
-    page.focus("start");
+    page.focus({ at: "start" });
   }
 
   return (
@@ -50,7 +50,9 @@ export function TitleField({ editor, autoFocus }: { editor: OpenEditor; autoFocu
       enterKeyHint="next"
       submitBehavior="submit"
       scrollEnabled={false}
-      {...(Platform.OS === "web" ? { onKeyPress: leaveOnEnter, rows: 1 } : { onSubmitEditing: () => page.focus("start") })}
+      {...(Platform.OS === "web"
+        ? { onKeyPress: leaveOnEnter, rows: 1 }
+        : { onSubmitEditing: () => page.focus({ at: "start" }) })}
       style={[styles.title, { fontSize: TYPE.title.fontSize * scale, lineHeight: TYPE.title.lineHeight * scale }]}
     />
   );

@@ -16,6 +16,6 @@ export function useOpeningCaret(page: PageLink, wanted: boolean): void {
   useLayoutEffect(() => {
     if (Platform.OS !== "web" || !wanted || !ready) return;
     // While the page was loading, the user may have gone to the title or opened a sheet.
-    if (!document.activeElement?.closest("textarea, [aria-modal]")) page.focus();
+    if (!document.activeElement?.closest("textarea, [aria-modal]")) page.focus({ quietly: true });
   }, [page, wanted, ready]);
 }

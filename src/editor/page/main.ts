@@ -119,6 +119,7 @@ function act(message: HostMessage): unknown {
     case "look":
       return applyLook(view, message.look);
     case "focus":
+      view.dom.inputMode = message.quietly ? "none" : "text";
       if (message.at) editor.commands.focus(message.at);
       return view.focus();
     case "prepend": {
@@ -142,5 +143,6 @@ listen(act);
 new ResizeObserver(tellHeight).observe(view.dom);
 // The frame gets the keyboard before any message can ask for it, and no key may fall in between.
 window.addEventListener("focus", () => view.hasFocus() || view.focus());
+window.addEventListener("pointerup", () => (view.dom.inputMode = "text"));
 for (const style of ["normal", "italic"]) void document.fonts.load(`${style} 1rem Inter`);
 tell({ type: "ready" });

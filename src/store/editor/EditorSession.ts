@@ -26,8 +26,6 @@ export interface SessionView {
   gone: boolean;
 }
 
-const lookOf = (note: OpenNote): PageLook => ({ paper: darkestPaper(note), fontSize: (NOTE_TEXT_SIZE * note.textZoom) / 100 });
-
 /** One visit to a note: it keeps the page, the draft and the stored note in step. */
 export class EditorSession {
   readonly steps: TypingSteps;
@@ -36,6 +34,7 @@ export class EditorSession {
   private pageEdits = 0;
   /** Text from elsewhere that the page was offered, and the draft's count of edits at the time. */
   private offered: (TypedNote & { edits: number }) | undefined;
+  private ended = false;
   private readonly stops: (() => void)[];
 
   constructor(
@@ -63,9 +62,9 @@ export class EditorSession {
 
   /** Empties the page, and stops listening once its last edit has arrived. */
   async end(): Promise<void> {
+    this.ended = true;
     void this.draft.flush();
     this.context.page.send({ type: "close" });
-    this.stops.pop()?.();
     await this.context.page.settled();
     for (const stop of this.stops) stop();
   }
@@ -73,6 +72,11 @@ export class EditorSession {
   private show(change: Partial<SessionView>): void {
     const view = { ...this.view, ...change };
     if (!isEqual(view, this.view)) this.onView((this.view = view));
+  }
+
+  private get look(): PageLook {
+    const { note } = this.view;
+    return { paper: darkestPaper(note), fontSize: (NOTE_TEXT_SIZE * this.context.page.fontScale * note.textZoom) / 100 };
   }
 
   private get isBehind(): boolean {
@@ -83,11 +87,11 @@ export class EditorSession {
     if (this.isBehind) this.draft.restart(this.stored);
     this.pageEdits = 0;
     const words = { label: t("editor.text"), placeholder: t("editor.placeholder"), emptyTask: t("editor.emptyTask") };
-    this.context.page.send({ type: "open", body: this.draft.typed().note.body, look: lookOf(this.view.note), words });
+    this.context.page.send({ type: "open", body: this.draft.typed().note.body, look: this.look, words });
   }
 
   private hear(message: PageMessage): void {
-    if (message.type === "ready") this.fillPage();
+    if (message.type === "ready" && !this.ended) this.fillPage();
     if (message.type === "formats") this.show({ formats: message.formats });
     if (message.type === "edited") {
       this.pageEdits++;
@@ -102,6 +106,7 @@ export class EditorSession {
 
   /** New text is only offered: a key may be on its way from the page, and then the next save settles the conflict. */
   private follow({ origin, changes }: Commit): void {
+    if (this.ended) return;
     const { page } = this.context;
     const change = changesOf("notes", changes).find(({ id }) => id === this.view.note.id);
     const isTyping = change && contentStamp(change) !== this.stored.stamp && this.draft.knows(contentStamp(change));
@@ -112,7 +117,7 @@ export class EditorSession {
     this.stored = { note: change.after, stamp: contentStamp(change) };
     this.show({ note: pick(change.after, SHOWN_FIELDS), gone: false });
     if (isTyping) return;
-    page.send({ type: "look", look: lookOf(this.view.note) });
+    page.send({ type: "look", look: this.look });
     if (!this.isBehind) return;
     this.offered = { ...this.stored, edits: this.draft.edits };
     page.send({ type: "offer", body: change.after.body, stamp: this.stored.stamp, seen: this.pageEdits });

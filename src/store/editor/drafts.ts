@@ -79,7 +79,7 @@ class Drafts {
   private writeJournal(): void {
     const { keyValues } = this.services;
     const entries = [...this.held.values()]
-      .filter(({ draft, isNew }) => draft.unsaved || (isNew && draft.edits === 0))
+      .filter(({ draft, isNew }) => draft.unsaved || (isNew && !isInFront()))
       .map(({ draft, isNew }): JournalEntry => ({ ...draft.typed(), unsaved: draft.unsaved, isNew }));
     if (entries.length === 0 && !this.journalExists) return;
     this.journalExists = entries.length > 0;
@@ -100,7 +100,7 @@ class Drafts {
       if (entry.unsaved) held.draft.edit({});
     }
     this.journalExists = entries.length > 0;
-    for (const { note } of entries) await this.close(note.id);
+    await Promise.all(entries.map(({ note }) => this.close(note.id)));
   }
 }
 

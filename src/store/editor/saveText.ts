@@ -31,6 +31,12 @@ export async function saveText(tx: Transaction, { note, stamp }: TypedNote): Pro
 /** Erases a note that has no words, no photo behind them, no lock and nothing that depends on it. */
 export async function dropIfEmpty(tx: Transaction, noteId: string): Promise<void> {
   const note = await tx.get("notes", noteId);
-  if (!note || note.locked || note.bgType === "photo" || (note.title + plainText(parseBody(note.body))).trim()) return;
+  if (
+    note?.deletedAt !== null ||
+    note.locked ||
+    note.bgType === "photo" ||
+    (note.title + plainText(parseBody(note.body))).trim()
+  )
+    return;
   if ((await tx.dependents([noteId])).every(({ type }) => type === "versions")) await tx.erase("notes", [noteId]);
 }

@@ -33,6 +33,7 @@ export function PageFrame({ page, scrolls }: PageFrameProps): ReactElement {
       onRenderProcessGone={replace}
       scrollEnabled={scrolls}
       nestedScrollEnabled={scrolls}
+      textZoom={100}
       overScrollMode="never"
       automaticallyAdjustContentInsets={false}
       allowsLinkPreview={false}
