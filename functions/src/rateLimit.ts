@@ -3,7 +3,8 @@ import type { CallableRequest } from "firebase-functions/https";
 import ipaddr from "ipaddr.js";
 
 import { Refusal } from "./callable.js";
-import { db, digest, rateLimits } from "./firebase.js";
+import { digest, rateLimits } from "./firebase.js";
+import { revise } from "./revise.js";
 import { settings } from "./settings.js";
 
 export const MINUTE = 60_000;
@@ -14,16 +15,14 @@ interface Allowance {
 }
 
 /** Counts a call, unless one of the allowances is used up. Then it says how many minutes to wait. */
-export function limitRate(subject: string, allowances: Allowance[]): Promise<void> {
-  const entry = rateLimits.doc(digest(subject));
+export async function limitRate(subject: string, allowances: Allowance[]): Promise<void> {
   const memory = Math.max(...allowances.map(({ minutes }) => minutes)) * MINUTE;
-  return db.runTransaction(async (tx) => {
-    const earlier = (await tx.get(entry)).data()?.times ?? [];
+  await revise(rateLimits.doc(digest(subject)), (stored) => {
     const now = Date.now();
-    const times = earlier.filter((time) => time > now - memory);
+    const times = stored?.times.filter((time) => time > now - memory) ?? [];
     const freeAt = Math.max(...allowances.map(({ calls, minutes }) => (times.at(-calls) ?? 0) + minutes * MINUTE));
     if (freeAt > now) throw new Refusal("tooManyRequests", Math.ceil((freeAt - now) / MINUTE));
-    tx.set(entry, { times: [...times, now], expiresAt: Timestamp.fromMillis(now + memory) });
+    return { times: [...times, now], expiresAt: Timestamp.fromMillis(now + memory) };
   });
 }
 

@@ -7,8 +7,9 @@ import * as v from "valibot";
 import { callersAccount } from "../accounts.js";
 import { Refusal, text } from "../callable.js";
 import type { Account, TypedCode } from "../contract.js";
-import { db, digest, randomToken, signInCodes } from "../firebase.js";
+import { digest, randomToken, signInCodes } from "../firebase.js";
 import { MINUTE } from "../rateLimit.js";
+import { revise } from "../revise.js";
 
 export const CODE_MINUTES = 10;
 const DIGITS = 6;
@@ -33,20 +34,15 @@ export async function issueCode(address: string): Promise<TypedCode> {
 
 /** Uses up the code if it is right, and one of its tries if it is not. */
 export async function spendCode(typed: TypedCode): Promise<void> {
-  const entry = signInCodes.doc(digest(typed.address));
-  // The refusal is thrown afterwards, as throwing inside the transaction would give the try back.
-  const refusal = await db.runTransaction(async (tx) => {
-    const stored = (await tx.get(entry)).data();
+  const left = await revise(signInCodes.doc(digest(typed.address)), (stored) => {
     if (stored?.ticketHash !== digest(typed.ticket) || stored.expiresAt.toMillis() <= Date.now()) {
-      return new Refusal("codeExpired");
+      throw new Refusal("codeExpired");
     }
-    if (stored.triesLeft === 0) return new Refusal("tooManyTries");
-    if (timingSafeEqual(hashOf(typed), Buffer.from(stored.codeHash, "hex"))) return void tx.delete(entry);
-    const triesLeft = stored.triesLeft - 1;
-    tx.update(entry, { triesLeft });
-    return triesLeft > 0 ? new Refusal("wrongCode", triesLeft) : new Refusal("tooManyTries");
+    if (stored.triesLeft === 0) throw new Refusal("tooManyTries");
+    const right = timingSafeEqual(hashOf(typed), Buffer.from(stored.codeHash, "hex"));
+    return right ? null : { ...stored, triesLeft: stored.triesLeft - 1 };
   });
-  if (refusal) throw refusal;
+  if (left) throw new Refusal(left.triesLeft > 0 ? "wrongCode" : "tooManyTries", left.triesLeft);
 }
 
 /** The caller's account, once they have typed a code that was sent to its own address. */

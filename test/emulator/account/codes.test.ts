@@ -34,7 +34,7 @@ describe("a sign-in code", () => {
 
   test("works once, also when it is sent several times at once", async () => {
     const typed = await codeFor(newAddress());
-    expect(await atOnce(4, () => runFunction("redeemCode", typed))).toEqual({ ok: 1, codeExpired: 3 });
+    expect(await atOnce(20, () => runFunction("redeemCode", typed))).toEqual({ ok: 1, codeExpired: 19 });
     expect(await outcomeOf(redeem(typed))).toBe("codeExpired");
   });
 
@@ -50,7 +50,7 @@ describe("a sign-in code", () => {
   test("allows five tries, also when they are made at once", async () => {
     const typed = await codeFor(newAddress());
     const guess = () => runFunction("redeemCode", { ...typed, code: anotherCode(typed.code) });
-    expect(await atOnce(8, guess)).toEqual({ wrongCode: 4, tooManyTries: 4 });
+    expect(await atOnce(20, guess)).toEqual({ wrongCode: 4, tooManyTries: 16 });
     expect(await outcomeOf(redeem(typed))).toBe("tooManyTries");
   });
 
@@ -123,7 +123,7 @@ describe("with the server's clock and settings in hand", () => {
 
   test("an address gets five codes in a quarter of an hour and twenty in a day, whoever asks", async () => {
     const address = newAddress();
-    expect(await atOnce(7, () => request(address.toUpperCase()))).toEqual({ ok: 5, tooManyRequests: 2 });
+    expect(await atOnce(20, () => request(address.toUpperCase()))).toEqual({ ok: 5, tooManyRequests: 15 });
     wait(MINUTE);
     await expect(request(address)).rejects.toMatchObject({ details: { count: 14 } });
     for (let sent = 5; sent < 20; sent++) {
