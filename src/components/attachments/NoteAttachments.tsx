@@ -4,7 +4,7 @@ import { ActivityIndicator } from "react-native-paper";
 
 import { ON_NOTE } from "@/constants/noteColors";
 import { useAppSelector } from "@/hooks/store";
-import { useAttachments } from "@/hooks/useAttachments";
+import { useNoteParts } from "@/hooks/useNoteParts";
 import { t } from "@/libs/i18n";
 import { selectAttaching } from "@/store/attachments/slice";
 
@@ -14,7 +14,7 @@ import { panelStyles } from "./AttachmentPanel";
 
 /** The photos, voice memos and documents of the note that is being edited. */
 export function NoteAttachments({ noteId }: { noteId: string }): ReactElement | null {
-  const attachments = useAttachments(noteId) ?? [];
+  const attachments = useNoteParts("attachments", noteId) ?? [];
   const name = useAppSelector((state) => selectAttaching(state, noteId));
 
   if (attachments.length === 0 && name === undefined) return null;

@@ -6,7 +6,7 @@ import { isVoice } from "@/domain/attachments/kinds";
 import { LIMITS } from "@/domain/limits";
 import { formatLength, totalSeconds } from "@/domain/voice/clips";
 import { useAppDispatch } from "@/hooks/store";
-import { useAttachments } from "@/hooks/useAttachments";
+import { useNoteParts } from "@/hooks/useNoteParts";
 import { useSubmit } from "@/hooks/useSubmit";
 import { t } from "@/libs/i18n";
 import { mergeClips } from "@/store/voice/merge";
@@ -23,7 +23,7 @@ const { min } = LIMITS.mergedClips;
 /** Joins some of a note's clips into a new one. Closing the sheet cancels a merge that is under way. */
 export function MergeClipsSheet({ noteId, onClose }: { noteId: string; onClose: () => void }): ReactElement | null {
   const dispatch = useAppDispatch();
-  const clips = useAttachments(noteId)?.filter(isVoice);
+  const clips = useNoteParts("attachments", noteId)?.filter(isVoice);
   const { join, host } = useClipJoiner();
   const [order, setOrder] = useState<string[]>([]);
   const [percent, setPercent] = useState(0);
