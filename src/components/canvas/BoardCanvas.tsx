@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { PencilSquareIcon } from "react-native-heroicons/outline";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { SPACE } from "@/constants/theme";
 import type { Size } from "@/domain/canvas/geometry";
 import type { Board } from "@/domain/records";
 import { useAction, useAppSelector } from "@/hooks/store";
@@ -11,6 +12,7 @@ import { t } from "@/libs/i18n";
 import { selectBounds } from "@/store/canvas/content";
 import { selectIsChoosing } from "@/store/canvas/slice";
 
+import { TagFocus } from "../tags/TagFocus";
 import { EmptyState } from "../ui/EmptyState";
 import { PLUS_CLEARANCE, PlusButton } from "../ui/PlusButton";
 import { BackToNotes } from "./bars/BackToNotes";
@@ -42,6 +44,7 @@ function OpenBoard({ boardId, width, height }: Size & { boardId: string }): Reac
     <>
       {listed ? <NoteList /> : <Surface pilot={pilot} />}
       {!listed && <BackToNotes pilot={pilot} boardId={boardId} />}
+      {!listed && <TagFocus style={[styles.tagFocus, { top: insets.top + TOP_CLEARANCE, right: insets.right + SPACE.lg }]} />}
       {isEmpty && (
         <View style={styles.hint}>
           <EmptyState
@@ -87,5 +90,6 @@ export function BoardCanvas({ board }: { board: Board }): ReactElement {
 
 const styles = StyleSheet.create({
   canvas: { flex: 1 },
+  tagFocus: { position: "absolute" },
   hint: { position: "absolute", inset: 0, pointerEvents: "none" },
 });

@@ -3,10 +3,12 @@ import { minBy } from "es-toolkit/array";
 import type { NoteFace } from "../notes/face";
 import type { Frame } from "../records";
 import { curveBetween, distanceToCurve, pointAlong } from "./arrows";
+import type { Camera } from "./camera";
 import { CARD, insetsOf, layOutCard } from "./cardLayout";
-import { itemsAmong, type Arrow, type Content, type Item } from "./content";
-import { boxAround, clamp, distance, grown, holds, type BoardPoint, type Box } from "./geometry";
-import { READABLE_ZOOM } from "./scene";
+import { isCard, itemsAmong, type Arrow, type Content, type Item } from "./content";
+import { coverageFor } from "./coverage";
+import { boxAround, clamp, distance, grown, holds, type BoardPoint, type Box, type Size } from "./geometry";
+import { cardsToMount, READABLE_ZOOM } from "./scene";
 import { bottomFirst } from "./stacking";
 import { textWidth } from "./textWidth";
 
@@ -81,4 +83,14 @@ export function hitAt(content: Content, point: BoardPoint, zoom: number, selecte
         distanceToCurve(curveBetween(candidate.from, candidate.to), point) < thumb * 0.7)
   );
   return arrow ? { part: "arrow", arrow } : null;
+}
+
+/**
+ * Whether a finger must hold what it hit before dragging it. Where cards leave little open board, as one larger than
+ * the view or a crowd from far out does, a plain swipe is meant as a pan.
+ */
+export function needsHold({ part, item }: Hit, { faces }: Content, camera: Camera, view: Size): boolean {
+  if (!item || !isCard(item) || part === "corner") return false;
+  const fillsView = item.width * camera.zoom > view.width && item.height * camera.zoom > view.height / 2;
+  return fillsView || (camera.zoom < READABLE_ZOOM && cardsToMount(faces, coverageFor(camera, camera, view)).length === 0);
 }

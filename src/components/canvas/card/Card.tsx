@@ -24,11 +24,12 @@ interface Props {
   density: number;
   shadow: string;
   mark: Mark;
+  opacity: number;
   /** A lifted card stays mounted in its place, so that its pictures need not load again when it is dropped. */
   hidden?: boolean;
 }
 
-export const Card = memo(function Card({ face, origin, density, shadow, mark, hidden }: Props): ReactElement {
+export const Card = memo(function Card({ face, origin, density, shadow, mark, opacity, hidden }: Props): ReactElement {
   const layout = layOutCard(face);
   const [left, top] = [face.x - origin.x, face.y - origin.y];
   const paper = {
@@ -38,6 +39,7 @@ export const Card = memo(function Card({ face, origin, density, shadow, mark, hi
     height: face.height,
     backgroundColor: paperColor(face.bgValue),
     boxShadow: shadow,
+    opacity,
   };
   const label = mark ? t("canvas.selection.item", { name: noteLabel(face) }) : noteLabel(face);
   return (

@@ -15,13 +15,13 @@ import { CardLink } from "../../links/LinkFace";
 import { LockedFace } from "../../lock/LockedFace";
 import { NoteBackground } from "../../note/NoteBackground";
 import { PlacePill } from "../../places/PlacePill";
-import { TagPills } from "../../tags/TagPills";
+import { TagPill } from "../../tags/TagPills";
 import { Icon } from "../../ui/icons";
 import { Pill } from "../../ui/Pill";
 import { CardVoice } from "../../voice/CardVoice";
 
 function pillOf(face: NoteFace, pill: CardPill): ReactNode {
-  if (pill.kind === "tag") return <TagPills tagIds={[pill.id]} />;
+  if (pill.kind === "tag") return <TagPill id={pill.id} among={face.tagIds} />;
   if (pill.kind === "alarm") return <AlarmPill alarms={face.alarms} />;
   if (pill.kind === "place") return <PlacePill places={face.places} />;
   const documents = face.attachments.filter(({ kind }) => kind === "document");

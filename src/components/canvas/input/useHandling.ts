@@ -2,7 +2,7 @@ import { useEffect, useRef, useState, type RefObject } from "react";
 
 import { doubleTapZoom, toBoard } from "@/domain/canvas/camera";
 import { distance, type BoardPoint, type ScreenPoint } from "@/domain/canvas/geometry";
-import { hitAt, type Hit } from "@/domain/canvas/hit";
+import { hitAt, needsHold, type Hit } from "@/domain/canvas/hit";
 import { READABLE_ZOOM } from "@/domain/canvas/scene";
 import type { Signal } from "@/domain/canvas/touch";
 import { useAction, useAppDispatch, useAppStore } from "@/hooks/store";
@@ -24,6 +24,8 @@ interface Press {
   point: BoardPoint;
   hit: Hit | null;
   modifier: Modifier;
+  /** Whether what was hit is dragged without being held first. */
+  follows: boolean;
   isSecondTap: boolean;
   held?: boolean;
   drag?: Drag;
@@ -54,17 +56,21 @@ export function useHandling(
     const point = toBoard(camera, view, at);
     const hit = modifier.current === "pan" ? null : hitAt(selectContent(state), point, camera.zoom, selectMarked(state));
     const boxes = modifier.current ? modifier.current === "select" : selectSelection(state) !== null;
-    rig.grab.set(hit?.item || boxes ? "thing" : "view");
+    const follows =
+      hit?.item !== undefined && (selectMarked(state).has(hit.item.id) || !needsHold(hit, selectContent(state), camera, view));
+    rig.grab.set(follows || boxes ? "thing" : "view");
 
     const first = lastTap.current;
     const isSecondTap = first !== null && time - first.time < DOUBLE_TAP.ms && distance(first.at, at) < DOUBLE_TAP.reach;
-    const press = { point, hit, modifier: modifier.current, isSecondTap };
+    const press = { point, hit, modifier: modifier.current, follows, isSecondTap };
     pressed.current = press;
     lastTap.current = null;
     timer.current = setTimeout(() => {
       pressed.current = { ...press, held: true };
       tick();
-      if (hit?.item) dispatch(openMenuOf(hit.item.id));
+      if (!hit?.item) return;
+      rig.grab.set("thing");
+      dispatch(openMenuOf(hit.item.id));
     }, HOLD_MS);
   }
 
@@ -91,7 +97,7 @@ export function useHandling(
   }
 
   function onLift(press: Press): void {
-    const begun = dragFrom(press.hit, press.point, store.getState());
+    const begun = dragFrom(press.follows || press.held ? press.hit : null, press.point, store.getState());
     if (press.held) dispatch(menuSet(null));
     else tick();
     pressed.current = { ...press, drag: begun };

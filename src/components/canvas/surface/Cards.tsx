@@ -5,13 +5,16 @@ import { paperColor } from "@/constants/noteColors";
 import { cardsToMount, densityAt, READABLE_ZOOM } from "@/domain/canvas/scene";
 import { paperOf, sketchPaths, SMALLEST_MARK } from "@/domain/canvas/sketch";
 import type { NoteFace } from "@/domain/notes/face";
+import { useAppSelector } from "@/hooks/store";
 import { usePalette } from "@/hooks/usePalette";
+import { selectIsDimmed } from "@/store/tags/focus";
 
 import type { Scene } from "../camera/useScene";
 import { Card } from "../card/Card";
 import { markOf } from "./Ring";
 import { Sketch } from "./Sketch";
 
+const DIMMED = 0.25;
 const LIFTED_SHADOW = "0 14px 32px rgba(3, 8, 28, 0.45)";
 
 interface Props {
@@ -26,6 +29,7 @@ interface Props {
 /** The cards in view: in full where they can be read or are few, and otherwise as one path for each colour. */
 export function Cards({ faces, scene, marked, absent, lifted = false }: Props): ReactElement {
   const palette = usePalette();
+  const isDimmed = useAppSelector(selectIsDimmed);
   const { sketched, origin, restingZoom } = scene;
   const mounted = useMemo(() => cardsToMount(faces, scene.mounted), [faces, scene.mounted]);
 
@@ -35,10 +39,10 @@ export function Cards({ faces, scene, marked, absent, lifted = false }: Props): 
     const isRinged = (face: NoteFace): boolean =>
       marked.has(face.id) && !absent?.has(face.id) && (sketched.zoom < READABLE_ZOOM || shows(face));
     return {
-      papers: [...sketchPaths(faces, sketched, (face) => (shows(face) ? paperOf(face) : null))],
+      papers: [...sketchPaths(faces, sketched, (face) => (shows(face) ? (isDimmed?.(face) ? "dimmed" : paperOf(face)) : null))],
       rings: marked.size > 0 ? sketchPaths(faces, sketched, (face) => (isRinged(face) ? "ring" : null)).get("ring") : undefined,
     };
-  }, [faces, mounted, sketched, marked, absent]);
+  }, [faces, mounted, sketched, marked, absent, isDimmed]);
 
   return (
     <>
@@ -48,7 +52,7 @@ export function Cards({ faces, scene, marked, absent, lifted = false }: Props): 
             <Path d={paths.rings} fill="none" stroke={palette.text} strokeWidth={4} strokeLinejoin="round" />
           )}
           {paths.papers.map(([color, path]) => (
-            <Path key={color} d={path} fill={paperColor(color)} />
+            <Path key={color} d={path} fill={color === "dimmed" ? palette.line : paperColor(color)} />
           ))}
         </Sketch>
       )}
@@ -60,6 +64,7 @@ export function Cards({ faces, scene, marked, absent, lifted = false }: Props): 
           density={densityAt(restingZoom)}
           shadow={lifted ? LIFTED_SHADOW : palette.shadow}
           mark={markOf(face.id, marked)}
+          opacity={isDimmed?.(face) ? DIMMED : 1}
           hidden={absent?.has(face.id) ?? false}
         />
       ))}

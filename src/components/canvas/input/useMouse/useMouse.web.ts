@@ -47,7 +47,7 @@ export function useMouse(surface: RefObject<View | null>, pilot: Pilot): RefObje
     };
 
     let spaceHeld = false;
-    window.addEventListener("keydown", ({ code }) => (spaceHeld ||= code === "Space"), { signal });
+    window.addEventListener("keydown", ({ code }) => (spaceHeld ||= code === "Space"), { signal, capture: true });
     for (const name of ["keyup", "blur"]) window.addEventListener(name, () => (spaceHeld = false), { signal });
 
     const notePress = (event: PointerEvent): void => {
@@ -84,6 +84,9 @@ export function useMouse(surface: RefObject<View | null>, pilot: Pilot): RefObje
       if (id) dispatch(openMenuOf(id));
       else dispatch(menuSet({ kind: "board", at }));
     });
+
+    // The gesture library would turn these keys into a touch on whatever lies at the focused item's centre.
+    on("keydown", (event) => ["Enter", " "].includes(event.key) && event.stopPropagation(), true);
 
     // Only a key or a screen reader clicks an item: a pointer's click goes to the surface, which holds it.
     on("click", (event) => {
