@@ -5,8 +5,10 @@ import { ON_NOTE } from "@/constants/noteColors";
 import { SPACE, TYPE } from "@/constants/theme";
 import { parseBody } from "@/domain/body/document";
 import { previewLines, type PreviewLine } from "@/domain/notes/preview";
+import type { Note } from "@/domain/records";
 import { t } from "@/libs/i18n";
 
+import { styleOf } from "../canvas/card/CardWords";
 import { Chip } from "../ui/Chip";
 import { Icon, outlineGlyph } from "../ui/icons";
 import { Text } from "../ui/Text";
@@ -16,7 +18,8 @@ const BOX = "M7.5 4h9A3.5 3.5 0 0 1 20 7.5v9a3.5 3.5 0 0 1-3.5 3.5h-9A3.5 3.5 0 
 const OpenBox = outlineGlyph(BOX);
 const TickedBox = outlineGlyph(`${BOX}M8.5 12.3l2.4 2.4 4.6-5.2`);
 
-function Line({ spans, depth = 0, marker, task }: PreviewLine): ReactElement {
+function Line({ line, note }: { line: PreviewLine; note: Note }): ReactElement {
+  const { spans, depth = 0, marker, task } = line;
   return (
     <View style={styles.line}>
       {depth > 0 && (
@@ -31,7 +34,9 @@ function Line({ spans, depth = 0, marker, task }: PreviewLine): ReactElement {
       )}
       <Text selectable tone={task?.checked ? "mutedInk" : "ink"} style={styles.words}>
         {spans.map((span, index) => (
-          <Span key={index}>{span.text}</Span>
+          <Span key={index} style={styleOf(span, note)}>
+            {span.text}
+          </Span>
         ))}
       </Text>
     </View>
@@ -39,13 +44,14 @@ function Line({ spans, depth = 0, marker, task }: PreviewLine): ReactElement {
 }
 
 /** A body to read and copy from. A long one is drawn a part at a time. */
-export function VersionText({ body }: { body: string }): ReactElement {
+export function VersionText({ note }: { note: Note }): ReactElement {
+  const { body } = note;
   const [shown, setShown] = useState(LINES_AT_ONCE);
   const lines = useMemo(() => previewLines(parseBody(body), { lines: shown + 1, characters: Infinity }), [body, shown]);
   return (
     <View>
       {lines.slice(0, shown).map((line, index) => (
-        <Line key={index} {...line} />
+        <Line key={index} line={line} note={note} />
       ))}
       {lines.length > shown && <Chip onNote label={t("history.showMore")} onPress={() => setShown(shown * 2)} />}
     </View>

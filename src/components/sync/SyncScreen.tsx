@@ -17,7 +17,7 @@ import { Button } from "../ui/Button";
 import { Group } from "../ui/Group";
 import { Row } from "../ui/Row";
 import { describeLastSync } from "./syncLooks";
-import { SyncSummary } from "./SyncSummary";
+import { SyncStatusRow } from "./SyncStatusRow";
 
 export function SyncScreen(): ReactElement {
   const account = useAppSelector(selectAccount);
@@ -29,7 +29,7 @@ export function SyncScreen(): ReactElement {
   return (
     <Screen title={t("sync.title")}>
       <Group>
-        <SyncSummary />
+        <SyncStatusRow leadsOn={false} />
       </Group>
       {problem && <Banner warning={problem !== "unreachable"} message={t(`sync.problem.${problem}`)} />}
       {refused > 0 && <Banner warning message={t("sync.problem.someRefused", { count: refused })} />}

@@ -1,8 +1,10 @@
-import { selectJson, type Reader } from "../database";
+import { selectJson, type Reader, type Transaction } from "../database";
 import { LAST_SYNC } from "./ownership";
 
 /** An edit and its version are one change to the user, so versions count only when nothing else waits. */
 const WAITING = `coalesce(nullif((SELECT count(*) FROM outbox WHERE type != 'versions'), 0), (SELECT count(*) FROM outbox))`;
+
+const LAST_SYNC_GRAIN_MS = 30_000;
 
 export interface Backlog {
   /** Changes that the server has not had. */
@@ -21,6 +23,14 @@ export async function readBacklog(reader: Reader): Promise<Backlog> {
   return backlog as Backlog;
 }
 
+/** The backlog after a round that got through. Its time is stored only now and then, which spares a write for each edit. */
+export async function noteSynced(tx: Transaction): Promise<Backlog> {
+  const backlog = await readBacklog(tx);
+  if (Math.abs(tx.now - (backlog.lastSyncAt ?? 0)) < LAST_SYNC_GRAIN_MS) return backlog;
+  await tx.setDeviceValue(LAST_SYNC, tx.now);
+  return { ...backlog, lastSyncAt: tx.now };
+}
+
 export interface HeldOnlyHere {
   /** All the notes on this device, synced or not. */
   notes: number;
@@ -37,11 +47,11 @@ export async function readUnsynced(reader: Reader, fileKeysHere: readonly string
     `SELECT json_object(
        'notes', (SELECT count(*) FROM faces),
        'changes', ${WAITING},
-       'titles', (SELECT json_group_array(title) FROM (
+       'titles', json((SELECT json_group_array(title) FROM (
          SELECT face ->> 'title' AS title FROM faces
-         WHERE id IN (SELECT iif(type = 'notes', id, parent_id) FROM outbox JOIN records USING (type, id)) LIMIT 5)),
-       'files', (SELECT json_group_array(DISTINCT data ->> 'name') FROM refs JOIN records USING (type, id)
-         WHERE type = 'attachments' AND target IN (SELECT value FROM json_each(?) EXCEPT SELECT key FROM sync_blobs WHERE whole))
+         WHERE id IN (SELECT iif(type = 'notes', id, parent_id) FROM outbox JOIN records USING (type, id)) LIMIT 5))),
+       'files', json((SELECT json_group_array(DISTINCT data ->> 'name') FROM refs JOIN records USING (type, id)
+         WHERE type = 'attachments' AND target IN (SELECT value FROM json_each(?) EXCEPT SELECT key FROM sync_blobs WHERE whole)))
      ) AS json`,
     JSON.stringify(fileKeysHere)
   );

@@ -19,20 +19,23 @@ export interface Channel extends Pick<Ends, "media" | "remote"> {
 }
 
 export function openChannel({ uid, library, media, remote }: Ends): Channel {
-  const guarded =
-    <Access extends Reader, Result>(work: (access: Access) => Promise<Result>) =>
-    async (access: Access): Promise<Result> => {
-      if (channel.closed || (await readOwner(access)) !== uid) throw new Error("The library has left this account");
-      return work(access);
-    };
+  let closed = false;
+  let owned = false;
 
-  const channel = {
+  /** The owner is looked up before the first read and before every write. */
+  async function guard(reader: Reader, writing: boolean): Promise<void> {
+    if (writing || !owned) owned = (await readOwner(reader)) === uid;
+    if (closed || !owned) throw new Error("The library is not synced with this account");
+  }
+
+  return {
     media,
     remote,
-    closed: false,
-    read: (work) => library.read(guarded(work)),
-    write: async (work) => (await library.write("sync", guarded(work))).result,
-    close: () => void Object.assign(channel, { closed: true }),
-  } as Channel;
-  return channel;
+    get closed() {
+      return closed;
+    },
+    read: (work) => library.read((reader) => guard(reader, false).then(() => work(reader))),
+    write: async (work) => (await library.write("sync", (tx) => guard(tx, true).then(() => work(tx)))).result,
+    close: () => void (closed = true),
+  };
 }

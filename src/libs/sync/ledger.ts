@@ -1,7 +1,7 @@
 import { keyOf, type RecordKey, type Stamps } from "@/domain/records";
 
 import { runOver, selectJson, type Reader, type Transaction } from "../database";
-import type { OutgoingDocument } from "./remote";
+import type { OutgoingDocument, RecordDocument } from "./remote";
 
 const KEYS = "(SELECT value ->> 0, value ->> 1 FROM json_each(?))";
 const pairsOf = (keys: readonly RecordKey[]): string[][] => keys.map(({ type, id }) => [type, id]);
@@ -42,6 +42,16 @@ export function saveBases(tx: Transaction, documents: readonly (OutgoingDocument
   );
 }
 
+/** The server's time of this device's own writes is known only once they come back. */
+export function dateBases(tx: Transaction, documents: readonly RecordDocument[]): Promise<void> {
+  return runOver(
+    tx,
+    `UPDATE sync_bases AS b SET synced_at = k.value ->> 3 FROM json_each(?) k
+     WHERE b.type = k.value ->> 0 AND b.id = k.value ->> 1 AND b.rev = k.value ->> 2 AND b.synced_at IS NULL`,
+    documents.map(({ type, id, rev, syncedAt }) => [type, id, rev, syncedAt])
+  );
+}
+
 export function removeFrom(
   tx: Transaction,
   table: "outbox" | "sync_bases" | "sync_wanted",
@@ -57,6 +67,12 @@ export function want(tx: Transaction, keys: readonly RecordKey[], { unreadable }
     "INSERT OR REPLACE INTO sync_wanted SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)",
     keys.map(({ type, id }) => [type, id, unreadable])
   );
+}
+
+/** Asks once more for copies that were seen already. One revision back, they count as news. */
+export async function wantAgain(tx: Transaction, keys: readonly RecordKey[]): Promise<void> {
+  await runOver(tx, `UPDATE sync_bases SET rev = rev - 1 WHERE (type, id) IN ${KEYS}`, pairsOf(keys));
+  await want(tx, keys, { unreadable: false });
 }
 
 export function readWanted(reader: Reader, { unreadable }: { unreadable: boolean }): Promise<RecordKey[]> {

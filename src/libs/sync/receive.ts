@@ -5,7 +5,7 @@ import { keyOf } from "@/domain/records";
 import type { Transaction } from "../database";
 import type { Channel } from "./channel";
 import { unpack } from "./documents";
-import { readQueuedHolders, readStandings, readWanted, removeFrom, saveBases, want } from "./ledger";
+import { dateBases, readQueuedHolders, readStandings, readWanted, removeFrom, saveBases, want } from "./ledger";
 import type { RecordDocument } from "./remote";
 import { settle, type Arrival } from "./settle";
 
@@ -36,8 +36,11 @@ export async function receive(
   await channel.write(async (tx) => {
     await alongside?.(tx);
     for (const some of partition(arrivals, ({ remote }) => remote.type === "notes")) await settle(tx, some);
-    await saveBases(tx, [...known, ...arrivals.map(({ document }) => document)]);
-    await removeFrom(tx, "sync_wanted", news);
+    await saveBases(
+      tx,
+      arrivals.map(({ document }) => document)
+    );
+    await dateBases(tx, known);
     await want(tx, unreadable, { unreadable: true });
   });
 }

@@ -5,12 +5,11 @@ import { mediaKeysOf, type Change } from "@/domain/records";
 
 import { coalesce } from "../async/coalesce";
 import { BATCH, type Commit } from "../database";
-import { readBacklog } from "./backlog";
+import { noteSynced, readBacklog } from "./backlog";
 import { sweepBlobs } from "./blobs";
 import { openChannel, type Ends } from "./channel";
 import { moveFiles } from "./files";
 import { settleOrphans } from "./orphans";
-import { LAST_SYNC } from "./ownership";
 import { ARCHIVE_FEEDS, catchUp, follow, LIVE_FEEDS } from "./pull";
 import { push } from "./push";
 import { receive, receiveWanted } from "./receive";
@@ -65,7 +64,7 @@ export function startSession(ends: Ends, events: SessionEvents): Session {
       await receiveWanted(channel, { unreadable: false });
       await settleOrphans(channel);
     }
-    const backlog = await channel.write((tx) => tx.setDeviceValue(LAST_SYNC, tx.now).then(() => readBacklog(tx)));
+    const backlog = await channel.write(noteSynced);
     if (backlog.waiting === 0) parked.clear();
     report({ ...backlog, refused: Math.min(parked.size, backlog.waiting) });
   });

@@ -5,7 +5,7 @@ import { differInWriting, merge, type Merged } from "@/domain/sync/merge";
 
 import type { Transaction } from "../database";
 import { keepLosingCopy, keepVersions } from "../database/history";
-import { readQueuedErasures, readStandings, removeFrom, want } from "./ledger";
+import { readQueuedErasures, readStandings, removeFrom, wantAgain } from "./ledger";
 import type { RecordDocument } from "./remote";
 
 export interface Arrival {
@@ -45,8 +45,7 @@ async function takeBackParts(tx: Transaction, noteIds: readonly string[]): Promi
   if (noteIds.length === 0) return;
   const parts = await readQueuedErasures(tx, noteIds);
   await removeFrom(tx, "outbox", parts);
-  await removeFrom(tx, "sync_bases", parts);
-  await want(tx, parts, { unreadable: false });
+  await wantAgain(tx, parts);
 }
 
 /** Stores records from the server, merged with the changes that wait here, and keeps every text that they replace. */
@@ -65,6 +64,7 @@ export async function settle(tx: Transaction, arrivals: readonly Arrival[]): Pro
   const agreed = entriesWhere(({ entry, remote, queued }) => queued && isEqual(entry.stamps, remote.stamps));
   await tx.put(changed, { queue: false });
   await removeFrom(tx, "outbox", agreed);
+  await removeFrom(tx, "sync_wanted", entriesWhere(Boolean));
 
   for (const { loser } of all) {
     if (loser) await keepLosingCopy(tx, loser.type === "notes" ? loser.id : (parentIdOf(loser.type, loser.value) ?? ""), loser);

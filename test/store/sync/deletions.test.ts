@@ -1,0 +1,152 @@
+import { millisecondsInDay as DAY } from "date-fns/constants";
+import { expect, test } from "vitest";
+
+import { draftOf } from "@/domain/records";
+import { keepPendingVersions } from "@/store/history/keep";
+import { deleteForever, trashNotes } from "@/store/trash/actions";
+
+import { aNote, anAlarm, anAttachment } from "../../support/library";
+import {
+  allOn,
+  change,
+  eventually,
+  noteOn,
+  syncAll,
+  textOn,
+  textsInHistory,
+  twoDevices,
+  write,
+} from "../../support/sync/devices";
+
+async function eraseNote(app) {
+  await app.dispatch(trashNotes(["n"]));
+  await app.dispatch(deleteForever(["n"]));
+}
+
+test("a deletion outlives the purge, and reaches a device that was offline for weeks", async () => {
+  const { server, a, b } = await twoDevices({ alarms: [anAlarm("n")] });
+  await write(a, "Old");
+  await a.dispatch(keepPendingVersions());
+  await syncAll(a, b);
+  b.network.setOnline(false);
+  await eraseNote(a);
+  await syncAll(a);
+  server.now = a.clock.now = b.clock.now = Date.UTC(2027, 2, 1);
+
+  await syncAll(a, b);
+  for (const type of ["notes", "alarms", "versions"]) {
+    expect([await allOn(a, type), await allOn(b, type)]).toEqual([[], []]);
+    expect(new Set(server.documents(type).map(({ data }) => data))).toEqual(new Set([null]));
+  }
+});
+
+test("a later drag or a new alarm does not bring a deleted note back", async () => {
+  const { a, b } = await twoDevices();
+  b.network.setOnline(false);
+  await eraseNote(a);
+  b.clock.now += DAY;
+  await change(b, (tx) => tx.update("notes", ["n"], { x: 9 }).then(() => tx.save("alarms", [anAlarm("n")])));
+  await syncAll(a, b);
+  for (const type of ["notes", "alarms", "versions"]) expect([await allOn(a, type), await allOn(b, type)]).toEqual([[], []]);
+});
+
+test.each(["deleter", "writer"])("unseen text brings a note back whole and locked, when the %s syncs first", async (first) => {
+  const { a, b } = await twoDevices({
+    notes: [aNote({ id: "n", text: "v1", locked: true })],
+    attachments: [anAttachment("n")],
+  });
+  for (const app of [a, b]) app.network.setOnline(false);
+  a.clock.now = Date.UTC(2050, 0);
+  await eraseNote(a);
+  await write(b, "draft");
+  await b.dispatch(keepPendingVersions());
+  await write(b, "keep me");
+
+  await syncAll(...(first === "deleter" ? [a, b] : [b, a]));
+  for (const app of [a, b]) {
+    expect(await textOn(app)).toBe("keep me");
+    expect(await noteOn(app)).toMatchObject({ boardId: "home", deletedAt: null, locked: true });
+    expect(await allOn(app, "attachments")).toHaveLength(1);
+    expect(await textsInHistory(app)).toContain("draft");
+  }
+});
+
+test("notes written on a board that was deleted forever come back on a Recovered board, and the others stay gone", async () => {
+  const { a, b } = await twoDevices({ notes: [aNote({ id: "n" }), aNote({ id: "untouched" })] });
+  b.network.setOnline(false);
+  await change(a, (tx) => tx.erase("boards", ["home"]));
+  await write(b, "edited");
+  await change(b, (tx) => tx.save("notes", [aNote({ id: "new", text: "added" })]));
+
+  await syncAll(a, b);
+  for (const app of [a, b]) {
+    const boards = await allOn(app, "boards");
+    expect(boards).toMatchObject([{ name: "Recovered", deletedAt: null }]);
+    expect(await allOn(app, "notes")).toMatchObject(["n", "new"].map((id) => ({ id, boardId: boards[0].id })));
+  }
+});
+
+test("a board's tombstone that overtakes its notes' recovers none of them", async () => {
+  const { a, b } = await twoDevices();
+  b.network.travel = (leg, feed) => leg === "event" && feed === "notes" && new Promise(() => {});
+  await change(a, (tx) => tx.erase("boards", ["home"]));
+  await eventually(() => allOn(b, "notes")).toEqual([]);
+  expect(await allOn(b, "boards")).toEqual([]);
+});
+
+test("a note that arrives before its board waits for it", async () => {
+  const { server, a, b } = await twoDevices();
+  server.refuses = ({ type }) => type === "boards";
+  await change(a, async (tx) => {
+    await tx.save("boards", [{ ...(await tx.get("boards", "home")), id: "late" }]);
+    await tx.save("notes", [aNote({ id: "early", boardId: "late" })]);
+  });
+  await syncAll(a, b);
+  expect(await noteOn(b, "early")).toMatchObject({ boardId: "late" });
+
+  server.refuses = () => false;
+  await syncAll(a, b);
+  expect(await allOn(b, "boards")).toMatchObject([{ id: "home" }, { id: "late" }]);
+});
+
+test("a record written afresh revives its tombstone, as a restore needs", async () => {
+  const { a, b } = await twoDevices();
+  const saved = await noteOn(a);
+  b.clock.now = Date.UTC(2050, 0);
+  await eraseNote(b);
+  await syncAll(b, a);
+  await a.library.write("restore", (tx) => tx.apply([draftOf("notes", saved)], { fresh: true }));
+  await syncAll(a, b);
+  expect([await noteOn(a), await noteOn(b)]).toEqual([saved, saved]);
+});
+
+test.each([2001, 2050])("the Trash is purged after 30 days of the server's, on a device whose clock says %i", async (year) => {
+  const { server, a, b } = await twoDevices();
+  a.clock.now = Date.UTC(year, 0);
+  await a.dispatch(trashNotes(["n"]));
+  await syncAll(a, b);
+
+  a.clock.now += 400 * DAY;
+  server.now += 29 * DAY;
+  await syncAll(a, b);
+  expect(await allOn(a, "notes")).toHaveLength(1);
+
+  server.now += DAY;
+  await syncAll(a);
+  expect(await allOn(a, "notes")).toEqual([]);
+  await eventually(() => allOn(b, "notes")).toEqual([]);
+});
+
+test.each([
+  ["notes", "n"],
+  ["boards", "home"],
+])("text that reaches trashed %s late starts their 30 days again", async (type, id) => {
+  const { server, a, b } = await twoDevices();
+  b.network.setOnline(false);
+  await change(a, (tx) => tx.update(type, [id], { deletedAt: tx.now }));
+  await syncAll(a);
+  await write(b, "written offline");
+  server.now += 40 * DAY;
+  await syncAll(b, a);
+  expect([await textOn(a), await textOn(b)]).toEqual(["written offline", "written offline"]);
+});
