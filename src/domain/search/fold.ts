@@ -3,7 +3,8 @@ import { memoize } from "es-toolkit/function";
 /** What is written as part of the letter before it: marks, Hangul vowels and finals, and half-width voicing marks. */
 export const JOINED = "[\\p{M}\\u1160-\\u11ff\\uff9e\\uff9f]*";
 
-const BEYOND_ASCII = new RegExp(`[^\\n -~]${JOINED}`, "gu");
+/** Lower case is all that ASCII, plain Cyrillic and Chinese need, so long texts in them are folded at native speed. */
+const TO_FOLD = new RegExp(`[^\\n -~А-ИК-ик-я\\u4e00-\\u9fff]${JOINED}`, "gu");
 
 /**
  * The accents of Latin, Greek and Cyrillic, and the vowel points of Hebrew, Arabic and Syriac. The marks of kana, Thai
@@ -52,7 +53,7 @@ const foldLetter = memoize((letter: string): string =>
 );
 
 /** Text without its case and accents. Each letter is folded alone, so a place in the result leads back to its letter. */
-export const fold = (text: string): string => text.replace(BEYOND_ASCII, (letter) => foldLetter(letter)).toLowerCase();
+export const fold = (text: string): string => text.replace(TO_FOLD, (letter) => foldLetter(letter)).toLowerCase();
 
 /** The folded words of a query, each once. No sign in it has a special meaning. */
 export const termsOf = (query: string): string[] => [...new Set(fold(query).match(/\S+/g))];

@@ -2,9 +2,8 @@ import { partition } from "es-toolkit/array";
 
 import type { NoteBundle } from "../notes/bundle";
 import { faceOf, type NoteFace } from "../notes/face";
-import { fold } from "./fold";
 import { passagesOf, type Passage } from "./passages";
-import { snippetOf, type MarkedSpan } from "./snippet";
+import { snippetOf, withFolded, type FoldedText, type MarkedSpan } from "./snippet";
 
 /** What a result shows of its note. */
 export interface Hit {
@@ -21,10 +20,10 @@ export interface Hit {
 const LEAD = { title: 40, snippet: 20 };
 
 export function hitOf(bundle: NoteBundle, terms: readonly string[]): Hit {
-  const title = fold(bundle.note.title);
-  const [inTitle, beyondTitle] = partition(terms, (term) => title.includes(term));
-  const passages = passagesOf(bundle).map((passage) => ({ ...passage, folded: fold(passage.text) }));
-  const holding = (some: string[]): Passage | undefined =>
+  const title = withFolded(bundle.note.title);
+  const [inTitle, beyondTitle] = partition(terms, (term) => title.folded.includes(term));
+  const passages = passagesOf(bundle).map(({ source, text }) => ({ source, ...withFolded(text) }));
+  const holding = (some: string[]): (Passage & FoldedText) | undefined =>
     passages.find(({ folded }) => some.some((term) => folded.includes(term)));
 
   // The snippet is there to show what the title does not.
@@ -32,8 +31,8 @@ export function hitOf(bundle: NoteBundle, terms: readonly string[]): Hit {
   const shown = matched ?? passages[0];
   return {
     face: faceOf(bundle),
-    title: snippetOf(bundle.note.title, inTitle, LEAD.title),
-    snippet: shown ? snippetOf(shown.text, [...beyondTitle, ...inTitle], LEAD.snippet) : [],
+    title: snippetOf(title, inTitle, LEAD.title),
+    snippet: shown ? snippetOf(shown, [...beyondTitle, ...inTitle], LEAD.snippet) : [],
     source: matched?.source,
     beyondTitle,
   };

@@ -12,19 +12,32 @@ const BLOCK = new RegExp(`[^]{1,256}${JOINED}`, "gu");
 /** More than the widest row shows. */
 const AFTER_MATCH = 140;
 
-/** Where in `text` the letter lies that folding puts at `index`. Long text is crossed a block at a time. */
-function letterAt(text: string, index: number): { start: number; end: number } {
+/** Text with its folded form. It is folded in blocks, whose lengths lead back from the one to the other. */
+export interface FoldedText {
+  text: string;
+  folded: string;
+  blocks: { length: number; folded: string }[];
+}
+
+export function withFolded(text: string): FoldedText {
+  const blocks = Array.from(text.match(BLOCK) ?? [], (block) => ({ length: block.length, folded: fold(block) }));
+  return { text, blocks, folded: blocks.map(({ folded }) => folded).join("") };
+}
+
+/** Where in the text the letter lies that folding puts at `index`. */
+function letterAt({ text, blocks }: FoldedText, index: number): { start: number; end: number } {
   let start = 0;
   let left = index;
-  const skip = (piece: string): boolean => {
-    const { length } = fold(piece);
-    if (length > left) return false;
-    left -= length;
-    start += piece.length;
-    return true;
-  };
-  for (const [block] of text.matchAll(BLOCK)) if (!skip(block)) break;
-  for (const letter of splitGraphemes(text.slice(start))) if (!skip(letter)) return { start, end: start + letter.length };
+  for (const { length, folded } of blocks) {
+    if (folded.length > left) break;
+    left -= folded.length;
+    start += length;
+  }
+  for (const letter of splitGraphemes(text.slice(start))) {
+    left -= fold(letter).length;
+    if (left < 0) return { start, end: start + letter.length };
+    start += letter.length;
+  }
   return { start, end: start };
 }
 
@@ -62,14 +75,14 @@ function lastWords(text: string, room: number): string {
 }
 
 /** One line of `text` with the terms marked. It starts at most `lead` characters before the first, so that it shows. */
-export function snippetOf(text: string, terms: readonly string[], lead: number): MarkedSpan[] {
-  const folded = fold(text);
+export function snippetOf(source: FoldedText, terms: readonly string[], lead: number): MarkedSpan[] {
+  const { text, folded } = source;
   const term = terms.find((each) => folded.includes(each));
   if (!term) return [{ text: oneLine(firstCharacters(text.trimStart(), AFTER_MATCH)), marked: false }];
 
   const at = folded.indexOf(term);
-  const { start } = letterAt(text, at);
-  const { end } = letterAt(text, at + term.length - 1);
+  const { start } = letterAt(source, at);
+  const { end } = letterAt(source, at + term.length - 1);
   const around = lastWords(text.slice(0, start), lead) + text.slice(start, end) + firstCharacters(text.slice(end), AFTER_MATCH);
   return mark(oneLine(around), terms);
 }

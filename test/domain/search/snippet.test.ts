@@ -2,10 +2,10 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 
 import { fold, termsOf } from "@/domain/search/fold";
-import { snippetOf } from "@/domain/search/snippet";
+import { snippetOf, withFolded } from "@/domain/search/snippet";
 
 const shown = (text, query, lead = 20) =>
-  snippetOf(text, termsOf(query), lead)
+  snippetOf(withFolded(text), termsOf(query), lead)
     .map(({ text, marked }) => (marked ? `[${text}]` : text))
     .join("");
 
@@ -38,7 +38,7 @@ test("the marked part is exactly the match, however folding changes the lengths 
   const match = textOf(["ß", "S", "ﬃ", "İ", "ł", "u\u0308", "パ", "会", "😀"], { minLength: 1 });
   fc.assert(
     fc.property(around, match, around, (before, word, after) => {
-      const spans = snippetOf(`${before}${word}x${after}`, [fold(word)], 20);
+      const spans = snippetOf(withFolded(`${before}${word}x${after}`), [fold(word)], 20);
       expect(spans.filter(({ marked }) => marked).map(({ text }) => text)).toEqual([word]);
       expect(spans.every(({ text }) => text.isWellFormed())).toBe(true);
     })
@@ -51,7 +51,7 @@ test("whatever the text, a word of it that is searched for is marked", () => {
       const terms = termsOf(text);
       fc.pre(terms.length > 0);
       const term = terms[pick % terms.length];
-      expect(snippetOf(text, [term], 20).some((span) => span.marked && fold(span.text).includes(term))).toBe(true);
+      expect(snippetOf(withFolded(text), [term], 20).some((span) => span.marked && fold(span.text).includes(term))).toBe(true);
     })
   );
 });
