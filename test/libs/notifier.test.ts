@@ -126,3 +126,10 @@ test("a channel that the user silenced on Android counts as no permission", asyn
   phone.channels.get("reminders").importance = 2;
   expect(await notifier.permission()).toBe("denied");
 });
+
+test("waking Android in another zone does not move a repeating trigger to another time of day", async () => {
+  await onPhone("android")().schedule(message("a", "daily"));
+  phone.moveTo("America/Toronto");
+  await phoneNotifier().notifyNow(message("place"));
+  expect(phone.pending.get("a").request.trigger).toMatchObject({ type: "daily", hour: 9 });
+});

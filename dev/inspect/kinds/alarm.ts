@@ -1,3 +1,4 @@
+import { legacyHookDecode } from "@exodus/bytes/encoding.js";
 import { readFile } from "node:fs/promises";
 import * as v from "valibot";
 
@@ -23,7 +24,7 @@ const Request = v.pipe(
 );
 
 export async function inspect(file: string): Promise<{ slots: number; occurrences: string[] }> {
-  const parsed = v.safeParse(Request, new TextDecoder().decode(await readFile(file)), { abortEarly: true });
+  const parsed = v.safeParse(Request, legacyHookDecode(await readFile(file), "utf-8"), { abortEarly: true });
   if (!parsed.success) {
     const [issue] = parsed.issues;
     throw new Refusal("alarms.refusals.unreadable", { cause: [v.getDotPath(issue), issue.message].filter(Boolean).join(": ") });

@@ -1,4 +1,4 @@
-import { groupBy } from "es-toolkit/array";
+import { groupBy, partition } from "es-toolkit/array";
 
 import { LIMITS } from "../limits";
 import type { Alarm } from "../records";
@@ -42,11 +42,18 @@ function openSlots(alarms: readonly Alarm[], passed: readonly Booking[], now: nu
   return slots;
 }
 
+/** Puts the `count` nearest slots in front, in order. Plain numbers sort far faster than thousands of slots. */
+function nearestFirst(slots: readonly Slot[], count: number): Slot[] {
+  const furthest = new Float64Array(slots.map(({ wall }) => wall)).sort()[count - 1] ?? NEVER;
+  const [near, far] = partition(slots, ({ wall }) => wall <= furthest);
+  return near.sort((a, b) => a.wall - b.wall).concat(far);
+}
+
 /** Fills the system's places: timers first, then each slot's next occurrence, then the nearest further ones. */
 export function planNotifications(alarms: readonly Alarm[], ledger: Pick<Ledger, "timers" | "passed">, now: number): Plan {
   const timers = ledger.timers.slice(0, LIMITS.notificationSlots);
   const places = LIMITS.notificationSlots - timers.length;
-  const slots = openSlots(alarms, ledger.passed, now).sort((a, b) => a.wall - b.wall);
+  const slots = nearestFirst(openSlots(alarms, ledger.passed, now), places + 1);
   const waiting = slots.slice(places);
 
   const cadenceOf = cadenceFinder(now);

@@ -10,6 +10,7 @@ import {
 import { Platform } from "react-native";
 
 import type { Trigger } from "@/domain/alarms/trigger";
+import { wallAt } from "@/domain/alarms/wall";
 
 import type { Answer, Message, Ring, ScheduledMessage } from "./types";
 
@@ -40,7 +41,7 @@ export function requestInput({ id, title, body, noteId }: Message, trigger?: Tri
     content: {
       title,
       body,
-      data: { ...(noteId !== null && { noteId }), ...trigger },
+      data: { ...(noteId !== null && { noteId }), ...(trigger && { ...trigger, wall: wallAt(trigger.at) }) },
       sound: true,
       categoryIdentifier: CATEGORY,
       interruptionLevel: "timeSensitive",
@@ -59,6 +60,9 @@ export function scheduledOf(request: NotificationRequest): ScheduledMessage {
   const { kind = "timer", at = 0 } = (request.content.data ?? {}) as Partial<Trigger>;
   return { ...messageOf(request), trigger: { kind, at } };
 }
+
+export const isFromThisZone = (request: NotificationRequest): boolean =>
+  request.content.data?.wall === wallAt(scheduledOf(request).trigger.at);
 
 /** iOS gives the date in seconds. */
 export const ringOf = ({ request, date }: Notification): Ring => ({

@@ -7,7 +7,7 @@ import { repeats } from "@/domain/alarms/trigger";
 
 import { isInFront } from "../foreground";
 import { t } from "../i18n";
-import { answerOf, CATEGORY, CHANNEL, requestInput, ringOf, scheduledOf } from "./expoShapes";
+import { answerOf, CATEGORY, CHANNEL, isFromThisZone, requestInput, ringOf, scheduledOf } from "./expoShapes";
 import type { Notifier, NotifierPermission } from "./types";
 
 async function declareChannelAndButtons(): Promise<void> {
@@ -42,11 +42,13 @@ async function permissionOf({
   return channel?.importance === Notifications.AndroidImportance.NONE ? "denied" : "granted";
 }
 
-const pending: Notifier["pending"] = async () => (await Notifications.getAllScheduledNotificationsAsync()).map(scheduledOf);
-
-/** Stopping an app by force clears Android's timers and leaves the library's list of them as it was. */
+/**
+ * Stopping an app by force clears Android's timers and leaves the library's list of them as it was. What was scheduled
+ * in another zone is left to the reconciler, as its instant now stands for another time of day.
+ */
 async function rearm(): Promise<void> {
-  for (const message of await pending()) {
+  const requests = await Notifications.getAllScheduledNotificationsAsync();
+  for (const message of requests.filter(isFromThisZone).map(scheduledOf)) {
     const { kind, at } = message.trigger;
     if (repeats(kind) || at > Date.now()) await Notifications.scheduleNotificationAsync(requestInput(message, message.trigger));
   }
@@ -86,7 +88,10 @@ export function deviceNotifier(): Notifier {
     async cancel(ids) {
       await Promise.all(ids.map((id) => Notifications.cancelScheduledNotificationAsync(id)));
     },
-    pending: () => prepare().then(pending),
+    async pending() {
+      await prepare();
+      return (await Notifications.getAllScheduledNotificationsAsync()).map(scheduledOf);
+    },
     async notifyNow(message) {
       await prepare();
       await Notifications.scheduleNotificationAsync(requestInput(message));

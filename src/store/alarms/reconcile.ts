@@ -38,7 +38,8 @@ export const reconcileAlarms = (amend: (ledger: Ledger, now: number) => Ledger =
     }));
     const [permission, delivered, pending] = await Promise.all([
       notifier.permission(),
-      notifier.delivered(),
+      // The tray only settles doubts after a flight, so scheduling goes on without it.
+      notifier.delivered().catch(() => []),
       notifier.pending(),
     ]);
     const now = services.now();
