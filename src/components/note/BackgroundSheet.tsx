@@ -5,7 +5,7 @@ import { CheckIcon, PhotoIcon } from "react-native-heroicons/outline";
 import { ILLUSTRATION_NAMES } from "@/constants/illustrations";
 import { ON_NOTE } from "@/constants/noteColors";
 import { RADIUS, SPACE } from "@/constants/theme";
-import { useAppDispatch } from "@/hooks/store";
+import { useAction, useAppDispatch } from "@/hooks/store";
 import { useSubmit } from "@/hooks/useSubmit";
 import { t } from "@/libs/i18n";
 import { pickBackgroundPhoto } from "@/store/attachments/pick";
@@ -22,17 +22,22 @@ import { NoteBackground } from "./NoteBackground";
 
 export function BackgroundSheet({ note, onClose }: { note: OpenNote; onClose: () => void }): ReactElement {
   const dispatch = useAppDispatch();
-  const { submit, busy, error } = useSubmit(async (bgType: OpenNote["bgType"], name?: string) => {
-    const bgValue = name ?? (await dispatch(pickBackgroundPhoto()));
-    if (!bgValue) return;
-    await dispatch(setBackground(note.id, { bgType, bgValue }));
+  const act = useAction();
+
+  function choose(bgType: OpenNote["bgType"], bgValue: string): void {
     onClose();
+    void act(setBackground(note.id, { bgType, bgValue }));
+  }
+
+  const photo = useSubmit(async () => {
+    const fileKey = await dispatch(pickBackgroundPhoto());
+    if (fileKey) choose("photo", fileKey);
   });
   const chosen = (type: OpenNote["bgType"]): string | null => (note.bgType === type ? note.bgValue : null);
 
   return (
     <Sheet title={t("editor.background")} onClose={onClose}>
-      <ColorGrid value={chosen("color")} onChange={(color) => submit("color", color)} />
+      <ColorGrid value={chosen("color")} onChange={(color) => choose("color", color)} />
       <View role="radiogroup" aria-label={t("editor.illustration")} style={styles.grid}>
         {ILLUSTRATION_NAMES.map((name) => (
           <Touchable
@@ -40,7 +45,7 @@ export function BackgroundSheet({ note, onClose }: { note: OpenNote; onClose: ()
             role="radio"
             aria-label={t(`editor.illustrations.${name}`)}
             aria-checked={name === chosen("illustration")}
-            onPress={() => submit("illustration", name)}
+            onPress={() => choose("illustration", name)}
             style={styles.cell}
           >
             <View style={styles.picture}>
@@ -50,8 +55,8 @@ export function BackgroundSheet({ note, onClose }: { note: OpenNote; onClose: ()
           </Touchable>
         ))}
       </View>
-      <Button kind="quiet" icon={PhotoIcon} label={t("editor.choosePhoto")} busy={busy} onPress={() => submit("photo")} />
-      <ErrorText message={error} />
+      <Button kind="quiet" icon={PhotoIcon} label={t("editor.choosePhoto")} busy={photo.busy} onPress={photo.submit} />
+      <ErrorText message={photo.error} />
     </Sheet>
   );
 }

@@ -1,5 +1,5 @@
 import { ChangeSet } from "@tiptap/pm/changeset";
-import type { Node, Schema } from "@tiptap/pm/model";
+import { Fragment, Slice, type Node, type ResolvedPos, type Schema } from "@tiptap/pm/model";
 import { TextSelection, type Selection } from "@tiptap/pm/state";
 import { StepMap } from "@tiptap/pm/transform";
 
@@ -35,4 +35,14 @@ export function carriedOver(selection: Selection, doc: Node): Selection {
   const { changes } = ChangeSet.create(before).addSteps(doc, [new StepMap([0, before.content.size, doc.content.size])], null);
   const map = new StepMap(changes.flatMap(({ fromA, toA, fromB, toB }) => [fromA, toA - fromA, toB - fromB]));
   return TextSelection.between(doc.resolve(map.map(selection.anchor, -1)), doc.resolve(map.map(selection.head, -1)));
+}
+
+/** A paragraph at either end runs on from the text at the caret. In a list, each pasted line or item becomes an item of it. */
+export function sliceToPaste(doc: Node, caret: ResolvedPos): Slice {
+  if (caret.depth < 3) return new Slice(doc.content, Number(doc.firstChild?.isTextblock), Number(doc.lastChild?.isTextblock));
+  const { type } = caret.node(-1);
+  const items = doc.children.flatMap((block) =>
+    block.isTextblock ? type.create(null, block) : block.children.map((item) => type.create(item.attrs, item.content))
+  );
+  return Slice.maxOpen(Fragment.from(items));
 }

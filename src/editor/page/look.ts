@@ -31,5 +31,9 @@ export function applyLook(view: EditorView, { paper, fontSize }: PageLook): void
   style.setProperty("--ink", ON_NOTE.ink);
   style.setProperty("--muted", ON_NOTE.muted);
   style.setProperty("--link", readableColor(LINK_COLOR, paper));
-  view.setProps({ markViews: { textStyle: (mark) => ({ dom: styledSpan(mark, paper) }) } });
+  // The view looks at its mark views again only when its node views are new too.
+  view.setProps({
+    nodeViews: { ...view.props.nodeViews },
+    markViews: { textStyle: (mark) => ({ dom: styledSpan(mark, paper) }) },
+  });
 }

@@ -88,6 +88,11 @@ li[data-checked] > label {
   user-select: none;
 }
 
+/* The box has a name of its own. */
+li[data-checked] > label > span {
+  display: none;
+}
+
 li[data-checked] input {
   appearance: none;
   flex: none;

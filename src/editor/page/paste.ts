@@ -1,6 +1,5 @@
 import { Extension } from "@tiptap/core";
 import { closeHistory } from "@tiptap/pm/history";
-import { Slice } from "@tiptap/pm/model";
 import { Plugin, Selection } from "@tiptap/pm/state";
 import type { EditorView } from "@tiptap/pm/view";
 
@@ -12,13 +11,11 @@ import { loneUrl } from "@/domain/links/address";
 import { Refusal } from "@/domain/refusal";
 
 import { tell } from "./bridge";
+import { sliceToPaste } from "./documents";
 
 function insert(view: EditorView, body: BodyNode): void {
-  const { content } = view.state.schema.nodeFromJSON(body);
-  // A paragraph at either end runs on from the text at the caret. A list stays whole.
-  const [openStart, openEnd] = [content.firstChild, content.lastChild].map((block) => Number(block?.isTextblock));
-  const slice = new Slice(content, openStart ?? 0, openEnd ?? 0);
-  view.dispatch(view.state.tr.replaceSelection(slice).scrollIntoView());
+  const { schema, selection, tr } = view.state;
+  view.dispatch(tr.replaceSelection(sliceToPaste(schema.nodeFromJSON(body), selection.$from)).scrollIntoView());
 }
 
 function pasteLink(view: EditorView, url: string): void {

@@ -1,9 +1,11 @@
 import { expect } from "@playwright/test";
 
+import { card } from "./canvas";
+
+export { card };
+
 /** The note's text, inside the editor's frame. */
 export const noteText = (page) => page.frameLocator('iframe[title="Note text"]').getByRole("textbox", { name: "Note text" });
-
-export const card = (page, title) => page.getByRole("button", { name: new RegExp(`^${title}`) });
 
 /** Opens a card, and waits for the caret. */
 export async function openCard(page, title) {
@@ -18,9 +20,11 @@ export async function insert(page, name) {
 }
 
 /** Pastes `{ "text/html": ..., "text/plain": ... }` at the caret. */
-export const paste = (page, flavours) =>
-  noteText(page).evaluate((text, entries) => {
+export const pasteInto = (target, flavours) =>
+  target.evaluate((text, entries) => {
     const clipboardData = new DataTransfer();
     for (const [type, data] of entries) clipboardData.setData(type, data);
     text.dispatchEvent(new ClipboardEvent("paste", { clipboardData, bubbles: true, cancelable: true }));
   }, Object.entries(flavours));
+
+export const paste = (page, flavours) => pasteInto(noteText(page), flavours);

@@ -1,0 +1,181 @@
+import AxeBuilder from "@axe-core/playwright";
+
+import { parseBody } from "@/domain/body/document";
+
+import { outlineOf, runsOf } from "../support/bodies";
+import { aBoard, aNote } from "../support/library";
+import { button, expect, field, test } from "./support/app";
+import { card, insert, noteText, openCard, paste } from "./support/editor";
+import { leaveApp, readStored } from "./support/storage";
+
+const withNote = (fields) => ({ boards: [aBoard()], notes: [aNote({ id: "n", title: "Trip", ...fields })] });
+const storedNotes = (page) => readStored(page, (reader) => reader.all("notes"));
+const editor = (page) => page.getByRole("main", { name: "Note", exact: true });
+
+async function press(page, ...names) {
+  for (const name of names) await button(page, name).click();
+}
+
+test("a new note is typed into at once, Back keeps every key, and one left empty is dropped", async ({ page, launch }) => {
+  await launch({ boards: [aBoard()] });
+  await press(page, "New note");
+  await noteText(page).waitFor();
+  await press(page, "Back", "New note");
+
+  await expect(field(page, "Title")).toBeFocused();
+  await page.keyboard.type("Teeth\n");
+  await expect(noteText(page)).toBeFocused();
+  await page.keyboard.type("call dentist");
+  await button(page, "Back").dispatchEvent("click");
+
+  await expect(card(page, "Teeth")).toHaveAccessibleName(/call dentist/);
+  await expect(page.frameLocator('iframe[title="Note text"]').locator(".tiptap")).toHaveText("");
+  expect(await storedNotes(page)).toHaveLength(1);
+});
+
+test("saving never moves the caret, and closing the tab keeps the last keys", async ({ page, context, launch }) => {
+  const tab = await context.newPage();
+  await launch(withNote({ text: "!" }), { page: tab });
+  await openCard(tab, "Trip");
+  await tab.keyboard.press("Home");
+  for (const delay of [50, 200, 400]) await tab.keyboard.type("one two three", { delay });
+  await tab.keyboard.type("call dentist");
+  await tab.close();
+
+  await page.goto("/note/n");
+  await expect(noteText(page)).toHaveText(`${"one two three".repeat(3)}call dentist!`);
+});
+
+test("a full disk keeps the edit on screen, and it is saved once there is room", async ({ page, context, launch, server }) => {
+  const session = await context.newCDPSession(page);
+  const text = "call dentist ".repeat(8000).trim();
+  await launch(withNote());
+  await card(page, "Trip").waitFor();
+  await leaveApp(page);
+  await session.send("Storage.overrideQuotaForOrigin", { origin: server.url, quotaSize: 1 });
+
+  await page.goto("/note/n");
+  await expect(noteText(page)).toBeFocused();
+  await page.keyboard.insertText(text);
+  await expect(editor(page).getByRole("alert")).toContainText("no room left");
+  await expect(noteText(page)).toHaveText(text);
+
+  await session.send("Storage.overrideQuotaForOrigin", { origin: server.url });
+  await expect(editor(page).getByRole("alert")).toBeHidden();
+  expect((await storedNotes(page))[0].body).toContain(text);
+});
+
+test("the toolbar sets marks, colour, font and each kind of list", async ({ page, launch }) => {
+  await launch(withNote());
+  await openCard(page, "Trip");
+  const switchOn = async (name) => {
+    await press(page, name);
+    await expect(button(page, name)).toHaveAttribute("aria-pressed", "true");
+  };
+
+  await press(page, "Lists");
+  for (const list of ["Bulleted list", "Numbered list", "Checklist"]) {
+    await switchOn(list);
+    await page.keyboard.type("item\n\n");
+  }
+  await press(page, "Text style", "Text colour");
+  await switchOn("Red");
+  await press(page, "Font");
+  for (const name of ["Serif", "Bold", "Italic"]) await switchOn(name);
+  await page.keyboard.type("styled");
+  await noteText(page).getByRole("checkbox", { name: "item" }).check();
+
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  expect(violations.filter(({ impact }) => /serious|critical/.test(impact))).toEqual([]);
+
+  await page.reload();
+  await expect(noteText(page).getByRole("checkbox")).toBeChecked();
+  const body = parseBody((await storedNotes(page))[0].body);
+  expect(outlineOf(body)).toEqual(["- item", "1. item", "[x] item", "styled"]);
+  expect(runsOf(body).at(-1)).toMatchObject({ bold: true, italic: true, color: "#b3122b", fontFamily: "Georgia, serif" });
+});
+
+test("undo and redo run through text, title, background and links, by button and by key", async ({ page, launch }) => {
+  await launch(withNote());
+  await page.route("https://site.test/**", (route) => route.abort());
+  await openCard(page, "Trip");
+  const link = editor(page).getByRole("link", { name: "site.test/a" });
+  await page.keyboard.insertText("tickets");
+  await field(page, "Title").fill("Lake");
+  await press(page, "Background");
+  await page.getByRole("radio", { name: "Mint" }).click();
+  await insert(page, "Link");
+  await field(page, "Web address").fill("javascript:alert(1)");
+  await page.keyboard.press("Enter");
+  await expect(page.getByRole("dialog")).toContainText("Type a web address");
+  await field(page, "Web address").fill("site.test/a");
+  await page.keyboard.press("Enter");
+  await expect(link).toBeVisible();
+
+  await button(editor(page), "Undo").click();
+  await expect(link).toBeHidden();
+  await button(editor(page), "Undo").click();
+  await expect(editor(page)).toHaveCSS("background-color", "rgb(242, 233, 143)");
+  await noteText(page).press("Control+z");
+  await expect(field(page, "Title")).toHaveValue("Trip");
+  await expect(noteText(page)).toHaveText("tickets");
+  await field(page, "Title").press("Control+z");
+  await expect(noteText(page)).toHaveText("");
+  await expect(button(editor(page), "Undo")).toBeDisabled();
+
+  for (let step = 0; step < 4; step++) await page.keyboard.press("Control+Shift+z");
+  await expect(link).toBeVisible();
+  expect(await storedNotes(page)).toMatchObject([{ title: "Lake", bgValue: "mint", body: expect.stringContaining("tickets") }]);
+});
+
+test("a pasted lone address becomes a card that is kept for offline use", async ({ page, launch }) => {
+  await launch(withNote());
+  const headers = { "access-control-allow-origin": "*" };
+  const body = `<title>Cabins &lt;b&gt;</title><meta property="og:image" content="/cabin.png">`;
+  const picture = await page.screenshot({ clip: { x: 0, y: 0, width: 40, height: 40 } });
+  await page.route("https://site.test/a", (route) => route.fulfill({ headers, contentType: "text/html", body }), { times: 1 });
+  await page.route(
+    "https://site.test/cabin.png",
+    (route) => route.fulfill({ headers, contentType: "image/png", body: picture }),
+    { times: 1 }
+  );
+  await openCard(page, "Trip");
+  await paste(page, { "text/plain": "https://site.test/a" });
+  const link = editor(page).getByRole("link", { name: "Cabins <b> site.test" });
+  await expect(link).toBeVisible();
+
+  await page.reload();
+  await expect(link.locator("img")).toHaveJSProperty("naturalWidth", 40);
+});
+
+test("at a text zoom of 1000% nothing is clipped and the editor scrolls", async ({ page, launch }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await launch(withNote());
+  await openCard(page, "Trip");
+  await paste(page, { "text/html": "<h1>Wunderwelt</h1><ol><li>WW<ul><li><input type=checkbox>WW</ul></ol><p>end" });
+  await press(page, "Text style", ...Array(8).fill("Larger text"));
+  await expect(button(page, "Larger text")).toBeDisabled();
+  await expect(noteText(page)).toHaveCSS("font-size", "180px");
+  await press(page, "Text style");
+
+  const clipped = (text) => {
+    const range = new Range();
+    range.selectNodeContents(text);
+    return [...range.getClientRects()].filter((box) => box.left < 0 || box.right > innerWidth || box.bottom > innerHeight)
+      .length;
+  };
+  await expect.poll(() => noteText(page).evaluate(clipped)).toBe(0);
+
+  const gapToToolbar = async () => {
+    const [text, toolbar] = [
+      await noteText(page).boundingBox(),
+      await page.getByRole("toolbar", { name: "Note tools" }).boundingBox(),
+    ];
+    return toolbar.y - text.y - text.height;
+  };
+  await page.mouse.move(160, 300);
+  await page.mouse.wheel(0, -100_000);
+  await expect.poll(gapToToolbar).toBeLessThan(-1000);
+  await page.keyboard.type("s");
+  await expect.poll(async () => Math.abs(await gapToToolbar())).toBeLessThan(60);
+});
