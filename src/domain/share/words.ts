@@ -1,5 +1,5 @@
 import { bodyFromText, plainText } from "../body/document";
-import { bodyFromHtml } from "../body/fromHtml";
+import { EMBEDDED_PICTURE, readHtml } from "../body/fromHtml";
 import { refuseIfTooLong } from "../body/html/LineWriter";
 import { LIMITS } from "../limits";
 import { loneUrl } from "../links/address";
@@ -13,7 +13,8 @@ export interface SharedWords {
   urls?: readonly string[];
 }
 
-export type Words = Pick<SharedItem, "title" | "body" | "links">;
+/** `pictures` are the data addresses of those that the markup holds itself. */
+export type Words = Pick<SharedItem, "title" | "body" | "links"> & { pictures: string[] };
 
 /** Web addresses become link cards. All else stays as words in the note, other kinds of address too. */
 export function wordsOf({ title = "", text = "", html = "", urls = [] }: SharedWords): Words {
@@ -22,8 +23,9 @@ export function wordsOf({ title = "", text = "", html = "", urls = [] }: SharedW
   const parts = [...new Set([titleFits ? "" : title, text, ...urls])].filter((part) => part.trim());
   const links = [...new Set(parts.flatMap((part) => loneUrl(part) ?? []))];
 
-  const formatted = html && links.length === 0 ? [bodyFromHtml(html)] : [];
+  const formatted = readHtml(links.length === 0 ? html : "");
   const plain = bodyFromText(parts.filter((part) => !loneUrl(part)).join("\n"));
-  const body = [...formatted, plain].find((candidate) => plainText(candidate).trim());
-  return { title: titleFits ? tidyName(title) : "", body: body ? JSON.stringify(body) : "", links };
+  const body = [formatted.body, plain].find((candidate) => plainText(candidate).trim());
+  const pictures = formatted.pictures.filter((uri) => EMBEDDED_PICTURE.test(uri));
+  return { title: titleFits ? tidyName(title) : "", body: body ? JSON.stringify(body) : "", links, pictures };
 }

@@ -6,6 +6,7 @@ import { LIMITS } from "@/domain/limits";
 import { Refusal } from "@/domain/refusal";
 import type { Sound } from "@/domain/voice/clips";
 
+import { measureSound } from "../audio/measure";
 import { dataUriOf } from "../files/dataUri";
 import type { LocalFile } from "../files/file";
 import { scaledPhoto } from "../photos/scale";
@@ -24,7 +25,7 @@ async function natureOf(file: LocalFile): Promise<Nature> {
     }
     // Browsers call every WebM file a video, their own recordings too.
     if (file.mime.startsWith("audio/") || file.mime === "video/webm") {
-      return { kind: "voice", ...(await (await import("../audio/measure")).measureSound(file)) };
+      return { kind: "voice", ...(await measureSound(file)) };
     }
   } catch (error) {
     if (isUniversal(file.mime)) throw error;

@@ -14,7 +14,7 @@ async function read(): Promise<Incoming> {
   return {
     text,
     html: html === text ? "" : html,
-    files: image ? [fileFromDataUri(image.data, `${t("share.pastedPhoto")}.jpg`)] : [],
+    files: image ? [fileFromDataUri(image.data, t("editor.pastedPicture"))] : [],
   };
 }
 

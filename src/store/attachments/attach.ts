@@ -7,7 +7,7 @@ import { explain, t } from "@/libs/i18n";
 import { commit } from "../commit";
 import { noticeShown } from "../feedback/slice";
 import type { AppThunk } from "../root";
-import { attachingSet } from "./slice";
+import { attachingDone, attachingShown } from "./slice";
 
 const REFUSALS_TOLD = 2;
 
@@ -59,11 +59,14 @@ export const storeFiles =
 
 export const attachFiles =
   (noteId: string, files: readonly LocalFile[] | Promise<readonly LocalFile[]>): AppThunk =>
-  (dispatch) => {
+  (dispatch, _getState, { newId }) => {
+    const id = newId();
     async function attach(): Promise<void> {
-      const { stored, refusal } = await dispatch(storeFiles(await files, (name) => dispatch(attachingSet({ noteId, name }))));
+      const { stored, refusal } = await dispatch(
+        storeFiles(await files, (name) => dispatch(attachingShown({ id, noteId, name })))
+      );
       await dispatch(commit((tx) => addAttachments(tx, noteId, stored)));
       if (refusal) dispatch(noticeShown({ text: refusal }));
     }
-    return expectAttachment(noteId, attach()).finally(() => dispatch(attachingSet({ noteId })));
+    return expectAttachment(noteId, attach()).finally(() => dispatch(attachingDone(id)));
   };

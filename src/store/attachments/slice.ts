@@ -2,21 +2,26 @@ import { createSlice, type PayloadAction, type WithSlice } from "@reduxjs/toolki
 
 import { rootReducer } from "../root";
 
-/** The name of the file that is being copied in, for each note that has one. */
+/** A file that is on its way into a note. */
+interface Job {
+  id: string;
+  noteId: string;
+  name: string;
+}
+
 const slice = createSlice({
   name: "attaching",
-  initialState: {} as Record<string, string | undefined>,
+  initialState: {} as Record<string, Job>,
   reducers: {
-    attachingSet(state, { payload }: PayloadAction<{ noteId: string; name?: string }>) {
-      state[payload.noteId] = payload.name;
-    },
+    attachingShown: (state, { payload }: PayloadAction<Job>) => void (state[payload.id] = payload),
+    attachingDone: (state, { payload }: PayloadAction<string>) => void delete state[payload],
   },
-  selectors: { selectAttaching: (state, noteId: string) => state[noteId] },
+  selectors: { selectAttaching: (state, noteId: string) => Object.values(state).find((job) => job.noteId === noteId)?.name },
 });
 
 declare module "../root" {
   interface FeatureSlices extends WithSlice<typeof slice> {}
 }
 
-export const { attachingSet } = slice.actions;
+export const { attachingShown, attachingDone } = slice.actions;
 export const { selectAttaching } = slice.injectInto(rootReducer).selectors;

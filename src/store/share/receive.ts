@@ -1,6 +1,8 @@
 import { loneUrl } from "@/domain/links/address";
 import { hasContent } from "@/domain/share/item";
 import { wordsOf, type Words } from "@/domain/share/words";
+import { fileFromDataUri } from "@/libs/files/dataUri";
+import type { LocalFile } from "@/libs/files/file";
 import { explain, t } from "@/libs/i18n";
 import type { Incoming } from "@/libs/share/types";
 
@@ -18,11 +20,17 @@ export function bestForm({ files = [], ...words }: Incoming): Incoming {
   return files.length === 0 || isFormattedText ? words : { files };
 }
 
-function readWords(incoming: Incoming): Words & { refusal: string } {
+/** Words that are refused do not hold up the files that came with them. */
+function unpack({ files = [], ...incoming }: Incoming): {
+  words: Omit<Words, "pictures">;
+  files: readonly LocalFile[];
+  refusal: string;
+} {
   try {
-    return { ...wordsOf(incoming), refusal: "" };
+    const { pictures, ...words } = wordsOf(incoming);
+    return { words, files: [...files, ...pictures.map((uri) => fileFromDataUri(uri, t("editor.pastedPicture")))], refusal: "" };
   } catch (error) {
-    return { ...wordsOf({}), refusal: explain(error) };
+    return { words: { title: "", body: "", links: [] }, files, refusal: explain(error) };
   }
 }
 
@@ -30,12 +38,10 @@ function readWords(incoming: Incoming): Words & { refusal: string } {
 export const copyIn =
   (incoming: Incoming, id: string): AppThunk =>
   async (dispatch, _getState, { library }) => {
-    const words = readWords(incoming);
-    const { stored, refusal } = await dispatch(
-      storeFiles(incoming.files ?? [], (name) => dispatch(noticeShown({ text: t("media.adding", { name }) })))
-    );
-    if (incoming.files?.length) dispatch(noticeDismissed());
-    const item = { ...words, id, files: stored, refusal: `${words.refusal} ${refusal}`.trim() };
+    const { words, files, refusal } = unpack(incoming);
+    const copied = await dispatch(storeFiles(files, (name) => dispatch(noticeShown({ text: t("media.adding", { name }) }))));
+    if (files.length > 0) dispatch(noticeDismissed());
+    const item = { ...words, id, files: copied.stored, refusal: `${refusal} ${copied.refusal}`.trim() };
     if (hasContent(item)) await library.write("upkeep", (tx) => addToInbox(tx, item));
     else dispatch(noticeShown({ text: item.refusal || t("share.nothing") }));
   };

@@ -1,6 +1,7 @@
 import { omit } from "es-toolkit/object";
 
 import type { StoredFile } from "@/domain/attachments/kinds";
+import { Refusal } from "@/domain/refusal";
 import type { Sound } from "@/domain/voice/clips";
 import { StorageFault, type Reader, type Transaction } from "@/libs/database";
 import type { LocalFile } from "@/libs/files/file";
@@ -54,10 +55,11 @@ export const recoverRecordings =
   async (dispatch, _getState, { library }) => {
     async function recover(trace: string, noteId: string): Promise<void> {
       const file = await (await import("@/libs/audio/recorder")).tracedRecording(trace);
-      // On a full disk it waits for the next launch. Otherwise nothing that plays was left of it.
-      const clip = await dispatch(storeClip(file)).catch((error: unknown) =>
-        error instanceof StorageFault ? Promise.reject(error) : undefined
-      );
+      const clip = await dispatch(storeClip(file)).catch((error: unknown) => {
+        // It is given up only if nothing that plays is left of it. After any other failure it waits for the next launch.
+        if (!(error instanceof Refusal) || error instanceof StorageFault) throw error;
+        return undefined;
+      });
       await dispatch(settleRecording(trace, noteId, clip));
       dispatch(noticeShown({ text: t(clip ? "media.voice.kept" : "media.voice.lost") }));
     }

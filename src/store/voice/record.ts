@@ -7,6 +7,7 @@ import { onLeaveFront } from "@/libs/foreground";
 import { explain, t } from "@/libs/i18n";
 
 import { expectAttachment } from "../attachments/attach";
+import { attachingDone, attachingShown } from "../attachments/slice";
 import { reportFailure } from "../feedback/report";
 import { noticeShown } from "../feedback/slice";
 import type { AppThunk } from "../root";
@@ -65,6 +66,7 @@ export const startVoiceMemo =
     async function save(notice?: string): Promise<void> {
       if (state.stage === "saving" || state.stage === "ended") return;
       update({ stage: "saving", error: undefined });
+      dispatch(attachingShown({ id: trace, noteId, name: t("media.voice.title") }));
       try {
         const file = await stop();
         const sound = { durationSec: state.seconds, levels: resampleLevels(levels, STORED_LEVELS) };
@@ -77,6 +79,7 @@ export const startVoiceMemo =
         dispatch(reportFailure(error));
         update({ stage: "unsaved", error: explain(error) });
       }
+      dispatch(attachingDone(trace));
       settle();
     }
 

@@ -128,6 +128,7 @@ test.each([
     { text: "Hi", html: "<b>Hi</b><script>x()</script>", image: PICTURE },
     { text: "Hi" },
   ],
+  ["text that holds its picture", { text: "Hi", html: `Hi<img src="${PICTURE}">` }, { text: "Hi", files: ["photo"] }],
   ["a picture from a page", { html: '<img src="https://site.test/a.jpg">', image: PICTURE }, { files: ["photo"] }],
 ])("pasting %s onto the canvas", async (_, content, expected) => {
   const app = await newApp();
