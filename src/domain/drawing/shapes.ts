@@ -40,6 +40,8 @@ export const editBetween = (before: readonly Shape[], after: readonly Shape[]): 
   removed: difference(before, after),
 });
 
+export const isNoEdit = ({ added, removed }: ShapesEdit): boolean => added.length + removed.length === 0;
+
 /**
  * The stored text after an edit, or null if nothing is left. Whatever else is in it stays: the strokes that another
  * device has added meanwhile, and shapes from a newer release.

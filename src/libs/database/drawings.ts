@@ -1,8 +1,7 @@
 import { pictureOf, type Picture } from "@/domain/drawing/picture";
-import { parseShapes, withEdit, type ShapesEdit } from "@/domain/drawing/shapes";
+import { isNoEdit, parseShapes, withEdit, type ShapesEdit } from "@/domain/drawing/shapes";
 
 import type { Reader } from "./reader";
-import { selectJson } from "./sql";
 import type { Transaction } from "./transaction";
 
 export interface DrawingEdit extends ShapesEdit {
@@ -10,20 +9,12 @@ export interface DrawingEdit extends ShapesEdit {
   noteId: string;
 }
 
-const HELD = "drawingEdit/";
 const THUMBNAIL_SIDE = 120;
-
-/** Keeps an edit on this device. That costs only as much as the edit, however large the drawing is. */
-export const holdEdit = (tx: Transaction, edit: DrawingEdit): Promise<void> => tx.setDeviceValue(HELD + edit.id, edit);
-
-export const readHeldEdits = (reader: Reader): Promise<DrawingEdit[]> =>
-  selectJson(reader, "SELECT value AS json FROM device_state WHERE key GLOB ?", `${HELD}*`);
 
 /** Works an edit into the drawing's record. A drawing with nothing left in it is removed. */
 export async function storeEdit(tx: Transaction, edit: DrawingEdit): Promise<void> {
-  const { id, noteId, added, removed } = edit;
-  await tx.setDeviceValue(HELD + id, undefined);
-  if (added.length + removed.length === 0 || !(await tx.get("notes", noteId))) return;
+  const { id, noteId } = edit;
+  if (isNoEdit(edit) || !(await tx.get("notes", noteId))) return;
   const drawing = (await tx.get("drawings", id)) ?? { id, noteId, shapes: "[]", createdAt: tx.now };
   const shapes = withEdit(drawing.shapes, edit);
   await (shapes ? tx.save("drawings", [{ ...drawing, shapes }]) : tx.erase("drawings", [id]));

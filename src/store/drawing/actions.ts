@@ -1,9 +1,10 @@
-import { readHeldEdits, storeEdit } from "@/libs/database/drawings";
+import { storeEdit } from "@/libs/database/drawings";
 import { t } from "@/libs/i18n";
 
 import { commit } from "../commit";
 import { reportFailure } from "../feedback/report";
 import type { AppThunk, Watcher } from "../root";
+import { clearJournal, readJournal } from "./journal";
 
 export const removeDrawing = (id: string): AppThunk =>
   commit((tx) => tx.erase("drawings", [id]), { notice: t("drawing.removed") });
@@ -11,8 +12,11 @@ export const removeDrawing = (id: string): AppThunk =>
 /** Stores the strokes of a drawing that was open when the app was stopped. */
 export const recoverDrawings =
   (): AppThunk =>
-  async (_dispatch, _getState, { library }) => {
-    for (const edit of await library.read(readHeldEdits)) await library.write("user", (tx) => storeEdit(tx, edit));
+  async (_dispatch, _getState, { library, keyValues }) => {
+    const edit = await readJournal(keyValues);
+    if (!edit) return;
+    await library.write("user", (tx) => storeEdit(tx, edit));
+    await clearJournal(keyValues);
   };
 
 export const watchDrawings: Watcher = (dispatch) => {

@@ -1,10 +1,11 @@
 import { editBetween, type Shape } from "@/domain/drawing/shapes";
 import { changesOf, type Change } from "@/domain/records";
 import { coalesce } from "@/libs/async/coalesce";
-import { holdEdit, storeEdit } from "@/libs/database/drawings";
+import { storeEdit, type DrawingEdit } from "@/libs/database/drawings";
 
 import type { AppThunk } from "../root";
 import { stepRecorded } from "../undo/slice";
+import { writeJournal } from "./journal";
 
 export interface DrawingSession {
   /** Makes the shapes safe from the app being stopped. Cheap enough for every stroke. */
@@ -18,30 +19,31 @@ export interface DrawingSession {
 /** Starts work on the drawing `drawingId`, which holds `opened`, or on a new one. */
 export const startDrawing =
   (noteId: string, opened: readonly Shape[] = [], drawingId?: string): AppThunk<DrawingSession> =>
-  (dispatch, getState, { library, newId }) => {
+  (dispatch, getState, { library, keyValues, newId }) => {
     const id = drawingId ?? newId();
     const timeline = getState().undo.active;
-    let [stored, latest, storeWanted] = [opened, opened, false];
+    let [stored, latest] = [opened, opened];
     let net: Change<"drawings"> | undefined;
 
+    const unstored = (): DrawingEdit => ({ id, noteId, ...editBetween(stored, latest) });
+
     const write = coalesce(async () => {
-      // A first stroke is stored at once, or its note could be dropped as empty.
-      const [shapes, storing] = [latest, storeWanted || stored.length === 0];
-      const edit = { id, noteId, ...editBetween(stored, shapes) };
-      storeWanted = false;
-      const { changes } = await library.write("user", (tx) => (storing ? storeEdit : holdEdit)(tx, edit));
-      if (storing) stored = shapes;
+      const [shapes, edit] = [latest, unstored()];
+      const { changes } = await library.write("user", (tx) => storeEdit(tx, edit));
+      stored = shapes;
       for (const change of changesOf("drawings", changes)) net = { ...change, before: (net ?? change).before };
+      await writeJournal(keyValues, unstored());
     });
 
-    function keep(shapes: readonly Shape[]): Promise<void> {
+    async function keep(shapes: readonly Shape[]): Promise<void> {
       latest = shapes;
-      return write();
+      // A first stroke is stored at once, or its note could be dropped as empty.
+      if (!(await writeJournal(keyValues, unstored())) || stored.length === 0) await write();
     }
 
-    function store(shapes: readonly Shape[]): Promise<void> {
-      storeWanted = true;
-      return keep(shapes);
+    async function store(shapes: readonly Shape[]): Promise<void> {
+      latest = shapes;
+      await Promise.all([writeJournal(keyValues, unstored()), write()]);
     }
 
     async function finish(shapes: readonly Shape[]): Promise<void> {

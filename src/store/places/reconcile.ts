@@ -46,8 +46,11 @@ const reconcileOnce =
     const [access, switchedOn] = await Promise.all([locator.access(), locator.isSwitchedOn()]);
     const keys = [...new Set(reminders.map(circleKey))];
     dispatch(placesChecked({ access, switchedOn, circles: keys.length }));
-    // What happened while the app could not look is no news once it can again.
-    if (access !== "always") return remember(keys.length > 0 ? { ...NO_MEMORY, doubtedSince: 0 } : NO_MEMORY);
+    if (access !== "always") {
+      // What happens while the app cannot look is no news once it can again.
+      await remember(keys.length > 0 ? { ...NO_MEMORY, doubtedSince: 0 } : NO_MEMORY);
+      return locator.follow(false);
+    }
 
     const [fix, watchedIds, now] = [await newestFix(events), await locator.watchedIds(), clock()];
     const reports = events.filter((event) => event.kind === "region");

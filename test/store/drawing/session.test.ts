@@ -1,13 +1,14 @@
 import { expect, test, vi } from "vitest";
 
-import { readHeldEdits, readThumbnail } from "@/libs/database/drawings";
+import { readThumbnail } from "@/libs/database/drawings";
 import { recoverDrawings } from "@/store/drawing/actions";
+import { readJournal } from "@/store/drawing/journal";
 import { startDrawing } from "@/store/drawing/session";
 import { timelineEntered } from "@/store/undo/slice";
 import { travel } from "@/store/undo/travel";
 
 import { testApp } from "../../support/app";
-import { aDrawing, aShape } from "../../support/drawings";
+import { aDrawing, aShape, scribbles } from "../../support/drawings";
 import { aBoard, aNote, saveRecords } from "../../support/library";
 
 const [ONE, TWO, THREE, FOUR] = [1, 2, 3, 4].map((at) => aShape([at, at, 100 * at, at]));
@@ -41,7 +42,26 @@ test("strokes and erasures survive the app being stopped before Done", async () 
 
   const relaunched = await app.restart();
   await relaunched.dispatch(recoverDrawings());
-  expect([await drawn(relaunched), await relaunched.read(readHeldEdits)]).toEqual([[[TWO, THREE]], []]);
+  expect([await drawn(relaunched), await readJournal(app.services.keyValues)]).toEqual([[[TWO, THREE]], null]);
+});
+
+test("strokes survive a tab that closes before the database has answered", async () => {
+  const { app, session } = await drawingOn();
+  vi.spyOn(app.library, "write").mockReturnValue(new Promise(() => {}));
+  void session.finish([ONE, TWO]);
+  const relaunched = await app.restart();
+  await relaunched.dispatch(recoverDrawings());
+  expect(await drawn(relaunched)).toEqual([[ONE, TWO]]);
+});
+
+test("strokes that the journal has no room for go straight into the note", async () => {
+  const { app, session } = await drawingOn([ONE]);
+  const many = [ONE, ...scribbles(500)];
+  await session.keep(many);
+  expect((await drawn(app))[0]).toHaveLength(501);
+  vi.spyOn(app.services.keyValues, "setItem").mockRejectedValue(new Error("Quota exceeded"));
+  await session.keep([...many, TWO]);
+  expect((await drawn(app))[0]).toHaveLength(502);
 });
 
 test("a drawing left blank leaves no record and no step", async () => {
@@ -63,7 +83,7 @@ test("a note deleted forever meanwhile gets no drawing", async () => {
   await session.keep([ONE, TWO]);
   await app.library.write("sync", (tx) => tx.erase("notes", ["note"]));
   await session.finish([ONE, TWO]);
-  expect([await drawn(app), await app.read(readHeldEdits)]).toEqual([[], []]);
+  expect([await drawn(app), await readJournal(app.services.keyValues)]).toEqual([[], null]);
 });
 
 test("a save that failed is made in full by the next", async () => {

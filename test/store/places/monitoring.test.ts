@@ -182,6 +182,14 @@ test("beyond 20 places the others wait, and position updates run only for as lon
   expect([waiting(), phone.updates, phone.monitored.length]).toEqual([[], null, 20]);
 });
 
+test("position updates stop when the permission is withdrawn", async () => {
+  const device = await phoneWith(inARow(21));
+  expect(phone.updates).not.toBeNull();
+  phone.background = "denied";
+  await device.settle();
+  expect(phone.updates).toBeNull();
+});
+
 test("an old position does not turn saving a reminder into an arrival", async () => {
   const device = await phoneWith(inARow(20), { at: northOfMarket(-500) });
   device.clock.now += 3_600_000;
