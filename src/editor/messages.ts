@@ -52,7 +52,7 @@ export interface FocusOptions {
 }
 
 export type HostMessage =
-  | { type: "open"; body: string; look: PageLook; words: PageWords }
+  | { type: "open"; noteId: string; body: string; look: PageLook; words: PageWords }
   | { type: "close" }
   /** Text that changed elsewhere. The page takes it only if it has sent no more than `seen` edits. */
   | { type: "offer"; body: string; stamp: string; seen: number }
@@ -71,7 +71,7 @@ export type PageMessage =
   | { type: "edited"; splice: BlockSplice; newStep: boolean }
   | { type: "taken"; stamp: string }
   | { type: "formats"; formats: Formats }
-  | { type: "height"; height: number }
+  | { type: "height"; noteId?: string; height: number }
   /** Where the caret is, when it has to be kept in view, and null once it need not be. */
   | { type: "caret"; span: { top: number; bottom: number } | null }
   | { type: "shortcut"; name: "undo" | "redo" | "leave" }

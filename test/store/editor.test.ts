@@ -184,7 +184,7 @@ describe("undo", () => {
     const { app, page, session, stored } = await editing();
     const state = async () => {
       const alarms = await app.read((reader) => reader.all("alarms"));
-      return [page.text, session.view.title, (await stored()).bgValue, alarms.length].join("|");
+      return [page.text, session.draft.title, (await stored()).bgValue, alarms.length].join("|");
     };
     page.type("one");
     for (const title of ["T", "Tr", "Trip"]) session.steps.retitle(title);

@@ -1,5 +1,5 @@
 import { StatusBar } from "expo-status-bar";
-import { Fragment, useEffect, useState, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { PixelRatio, Platform, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView, KeyboardController } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -12,15 +12,13 @@ import { useIsWide } from "@/hooks/useIsWide";
 import { t } from "@/libs/i18n";
 import { selectStage } from "@/store/editor/stage";
 
-import { NoteAttachments } from "../attachments/NoteAttachments";
-import { NoteDrawings } from "../drawing/NoteDrawings";
-import { NoteLinks } from "../links/NoteLinks";
 import { goBack } from "../navigation/goBack";
 import { Scrim } from "../ui/Scrim";
 import { EdgeSwipe } from "./EdgeSwipe";
 import { EditorHeader } from "./EditorHeader";
 import { EditorSheet, type SheetName } from "./EditorSheet";
 import { NoteBackground } from "./NoteBackground";
+import { NoteFoot } from "./NoteFoot";
 import { NoteHead, NoteWarning } from "./NoteHead";
 import { NoteScroll } from "./NoteScroll";
 import { Toolbar } from "./toolbar/Toolbar";
@@ -78,15 +76,7 @@ export function NoteEditor(): ReactElement {
               shown={shown}
               covered={covered}
               above={shown && <NoteHead editor={editor} isNew={stage.isNew} />}
-              below={
-                shown && (
-                  <Fragment key={editor.note.id}>
-                    <NoteDrawings noteId={editor.note.id} />
-                    <NoteAttachments noteId={editor.note.id} />
-                    <NoteLinks noteId={editor.note.id} />
-                  </Fragment>
-                )
-              }
+              below={shown && <NoteFoot noteId={editor.note.id} />}
             />
             {shown && <Toolbar editor={editor} onSheet={openSheet} onCover={setCovered} />}
           </View>

@@ -34,7 +34,7 @@ export function NoteMenu({ editor, onSheet, onClose }: Props): ReactElement {
 
   return (
     <MenuSheet
-      title={titleOf(editor)}
+      title={titleOf(editor.session.draft)}
       onClose={onClose}
       items={[
         { label: t("editor.history"), icon: ClockIcon, onPress: showHistory },

@@ -1,5 +1,5 @@
 import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
-import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { SPACE } from "@/constants/theme";
 import type { PageLink } from "@/editor/PageLink";
@@ -10,8 +10,11 @@ import { usePageMessages } from "./usePageMessages";
 /** The frame reaches this far under what follows it, so that a new line has room before the frame has grown. */
 const SLACK = 64;
 
-/** Up to this height the frame is as tall as its text and the whole note scrolls as one. Taller text scrolls by itself. */
-const TALLEST_FRAME = Platform.OS === "web" ? 8_000_000 : 12_000;
+/**
+ * Up to this height the frame is as tall as its text, and the whole note scrolls as one. Taller text scrolls inside
+ * the frame, because all of a frame is painted again for each key.
+ */
+const TALLEST_FRAME = 12_000;
 
 interface Props {
   page: PageLink;
@@ -32,7 +35,8 @@ export function NoteScroll({ page, noteId, shown, covered, above, below }: Props
   const [room, setRoom] = useState(useWindowDimensions().height);
   const [text, setText] = useState<{ noteId?: string; height: number }>();
 
-  const textHeight = text && text.noteId === noteId ? text.height : room;
+  const measured = text !== undefined && text.noteId === noteId;
+  const textHeight = measured ? text.height : room;
   const scrolls = textHeight > TALLEST_FRAME;
   const frame = scrolls ? { height: room - covered - SLACK } : { height: textHeight + SLACK, marginBottom: -SLACK };
 
@@ -50,7 +54,7 @@ export function NoteScroll({ page, noteId, shown, covered, above, below }: Props
   }
 
   usePageMessages(page, (message) => {
-    if (message.type === "height") setText({ noteId, height: message.height });
+    if (message.type === "height") setText(message);
     if (message.type === "caret") {
       caret.current = message.span ?? undefined;
       revealCaret();
@@ -67,6 +71,7 @@ export function NoteScroll({ page, noteId, shown, covered, above, below }: Props
       ref={scroll}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
+      showsVerticalScrollIndicator={!scrolls}
       scrollEventThrottle={32}
       onScroll={({ nativeEvent }) => (place.current.offset = nativeEvent.contentOffset.y)}
       onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
@@ -79,7 +84,7 @@ export function NoteScroll({ page, noteId, shown, covered, above, below }: Props
       <View style={frame}>
         <PageFrame page={page} shown={shown} scrolls={scrolls} />
       </View>
-      <View style={styles.below}>{below}</View>
+      <View style={styles.below}>{measured && below}</View>
       <View
         aria-hidden
         onStartShouldSetResponder={() => true}

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useSyncExternalStore, type ReactElement } from "react";
 import { Platform, StyleSheet, TextInput, type TextInputKeyPressEvent } from "react-native";
 
 import { ON_NOTE } from "@/constants/noteColors";
@@ -14,7 +14,8 @@ import type { OpenEditor } from "./useOpenEditor";
 const LARGEST_SCALE = 1.5;
 
 export function TitleField({ editor, autoFocus }: { editor: OpenEditor; autoFocus: boolean }): ReactElement {
-  const { note, title, session, page } = editor;
+  const { note, session, page } = editor;
+  const title = useSyncExternalStore(session.draft.subscribe, () => session.draft.title);
   const dispatch = useAppDispatch();
   const scale = Math.min(Math.max(1, note.textZoom / 150), LARGEST_SCALE);
 

@@ -2,20 +2,19 @@ import type { HostMessage, PageMessage } from "../messages";
 
 const { ReactNativeWebView: webView } = window as { ReactNativeWebView?: { postMessage(json: string): void } };
 
-function post(json: string): void {
+/** The last message of each type. */
+const told = new Map<PageMessage["type"], string>();
+
+export function tell(message: PageMessage): void {
+  const json = JSON.stringify(message);
+  told.set(message.type, json);
   if (webView) webView.postMessage(json);
   else parent.postMessage(json, "*");
 }
 
-export const tell = (message: PageMessage): void => post(JSON.stringify(message));
-
-const told = new Map<PageMessage["type"], string>();
-
 /** For state, which the app needs only when it has changed. */
 export function tellIfChanged(message: PageMessage): void {
-  const json = JSON.stringify(message);
-  if (told.get(message.type) !== json) post(json);
-  told.set(message.type, json);
+  if (told.get(message.type) !== JSON.stringify(message)) tell(message);
 }
 
 export const forgetTold = (): void => told.clear();

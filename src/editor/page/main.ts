@@ -14,9 +14,11 @@ import { formatsAtCaret, formatting } from "./formats";
 import { applyLook } from "./look";
 
 const STATES_SET_ASIDE = 8;
+const PAUSE_MS = 300;
 
 /** All that the page remembers of the open note, apart from the editor's own state. */
 interface Visit {
+  noteId?: string;
   words?: PageWords;
   /** The blocks that the app has been sent, and in how many edits. */
   sent: readonly Node[];
@@ -26,9 +28,10 @@ interface Visit {
   setAside: EditorState[];
 }
 
-const newVisit = (words?: PageWords): Visit => ({ words, sent: [], edits: 0, undoDepth: 0, setAside: [] });
+const newVisit = (): Visit => ({ sent: [], edits: 0, undoDepth: 0, setAside: [] });
 
 let visit = newVisit();
+let caretToldAt = -Infinity;
 
 const editor = new Editor({
   element: document.body,
@@ -59,12 +62,14 @@ const editor = new Editor({
 });
 const { view, schema } = editor;
 
-const tellHeight = (): void => tellIfChanged({ type: "height", height: view.dom.offsetHeight });
+const tellHeight = (): void => tellIfChanged({ type: "height", noteId: visit.noteId, height: view.dom.offsetHeight });
 
 function tellCaret(position = view.state.selection.head): void {
   const { top, bottom } = view.coordsAtPos(position);
   tellHeight();
-  tell({ type: "caret", span: { top, bottom } });
+  // In a run of keys only a new line is news. After a pause, the note may have been scrolled.
+  (performance.now() - caretToldAt < PAUSE_MS ? tellIfChanged : tell)({ type: "caret", span: { top, bottom } });
+  caretToldAt = performance.now();
 }
 
 const endStep = (): void => view.dispatch(closeHistory(view.state.tr));
@@ -79,8 +84,8 @@ function show(state: EditorState): void {
   tellHeight();
 }
 
-function begin(body: string, words?: PageWords): void {
-  visit = newVisit(words);
+function begin({ body, noteId, words }: { body: string; noteId?: string; words?: PageWords }): void {
+  visit = { ...newVisit(), noteId, words };
   forgetTold();
   const attributes = words && {
     role: "textbox",
@@ -107,10 +112,10 @@ function act(message: HostMessage): unknown {
   switch (message.type) {
     case "open":
       applyLook(view, message.look);
-      return begin(message.body, message.words);
+      return begin(message);
     case "close":
       view.dom.blur();
-      return begin("");
+      return begin({ body: "" });
     case "offer":
       if (message.seen !== visit.edits) return;
       take(message.body);

@@ -16,10 +16,9 @@ const SHOWN_FIELDS = ["id", "bgType", "bgValue", "pinned", "locked", "textZoom",
 
 export type OpenNote = Pick<Note, (typeof SHOWN_FIELDS)[number]>;
 
-/** What the screen shows around the page. Typing in the body leaves it as it is, so React has nothing to do. */
+/** What the screen shows around the page. Typing leaves it as it is, so React has nothing to do. */
 export interface SessionView {
   note: OpenNote;
-  title: string;
   formats: Formats;
   saveFailure: unknown;
   /** Deleted forever on another device, with nothing typed here to bring it back. */
@@ -44,10 +43,10 @@ export class EditorSession {
     private readonly onView: (view: SessionView) => void
   ) {
     const note = pick(stored.note, SHOWN_FIELDS);
-    this.view = { note, title: draft.title, formats: NO_FORMATS, saveFailure: draft.failure, gone: false };
+    this.view = { note, formats: NO_FORMATS, saveFailure: draft.failure, gone: false };
     this.steps = new TypingSteps(context, draft);
     this.stops = [
-      draft.subscribe(() => this.show({ title: draft.title, saveFailure: draft.failure })),
+      draft.subscribe(() => this.show({ saveFailure: draft.failure })),
       context.page.listen((message) => this.hear(message)),
       context.services.library.subscribe((commit) => this.follow(commit)),
     ];
@@ -87,7 +86,13 @@ export class EditorSession {
     if (this.isBehind) this.draft.restart(this.stored);
     this.pageEdits = 0;
     const words = { label: t("editor.text"), placeholder: t("editor.placeholder"), emptyTask: t("editor.emptyTask") };
-    this.context.page.send({ type: "open", body: this.draft.typed().note.body, look: this.look, words });
+    this.context.page.send({
+      type: "open",
+      noteId: this.view.note.id,
+      body: this.draft.typed().note.body,
+      look: this.look,
+      words,
+    });
   }
 
   private hear(message: PageMessage): void {

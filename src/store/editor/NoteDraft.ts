@@ -51,10 +51,10 @@ export class NoteDraft {
   }
 
   /** Hears of each edit, and of the end of each try at saving. */
-  subscribe(listener: () => void): () => void {
+  readonly subscribe = (listener: () => void): (() => void) => {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
-  }
+  };
 
   edit(text: Partial<Pick<Note, "title" | "body">>): void {
     this.note = { ...this.note, ...text };

@@ -1,13 +1,13 @@
 import { createSlice, type PayloadAction, type WithSlice } from "@reduxjs/toolkit";
 
-import { rootReducer } from "../root";
+import { rootReducer, type AppThunk } from "../root";
 
 /** The note that a route has asked the editor to show. */
 export interface Stage {
   noteId: string | null;
   /** Made for this visit, and dropped if it is left empty. */
   isNew: boolean;
-  /** False while another screen, such as History, lies over the note's route. */
+  /** False until the route is there, and while another screen, such as History, lies over the note's route. */
   inFront: boolean;
 }
 
@@ -18,6 +18,7 @@ const slice = createSlice({
   initialState: EMPTY,
   reducers: {
     noteStaged: (_state, { payload }: PayloadAction<{ noteId: string; isNew: boolean }>) => ({ ...payload, inFront: true }),
+    noteExpected: (_state, { payload }: PayloadAction<{ noteId: string; isNew: boolean }>) => ({ ...payload, inFront: false }),
     noteCovered: (state, { payload }: PayloadAction<string>) =>
       state.noteId === payload ? { ...state, inFront: false } : state,
     noteLeft: (state, { payload }: PayloadAction<string>) => (state.noteId === payload ? EMPTY : state),
@@ -31,3 +32,12 @@ declare module "../root" {
 
 export const { noteStaged, noteCovered, noteLeft } = slice.actions;
 export const { selectStage } = slice.injectInto(rootReducer).selectors;
+
+/** Has the editor read a card's note while its route is still on the way. A locked note waits for its gate. */
+export const expectNote =
+  (noteId: string, isNew: boolean): AppThunk<void> =>
+  (dispatch, getState) => {
+    const face = getState().openBoard.faces.find(({ id }) => id === noteId);
+    if (face && !face.locked && selectStage(getState()).noteId === null)
+      dispatch(slice.actions.noteExpected({ noteId, isNew }));
+  };
