@@ -1,6 +1,6 @@
 import { createContext, use, useEffect, useState } from "react";
 
-import type { RecordOf, RecordType } from "@/domain/records";
+import { changesOf, type RecordOf, type RecordType } from "@/domain/records";
 import { coalesce } from "@/libs/async/coalesce";
 import type { Commit, Reader } from "@/libs/database";
 import { reportFailure } from "@/store/feedback/report";
@@ -10,6 +10,10 @@ import { useStableCallback } from "./useStableCallback";
 
 /** False inside a screen that another covers. Its queries rest until it shows again. */
 export const ScreenShown = createContext(true);
+
+/** What a covered screen shows of a note must go as soon as the note is locked. */
+const locksANote = ({ changes }: Commit): boolean =>
+  changesOf("notes", changes).some(({ before, after }) => after?.locked && !before?.locked);
 
 /**
  * Reads from the library, and again after each commit that `affects` picks. `key` names what is read: a new key
@@ -26,9 +30,9 @@ export function useLibraryQuery<Result>(
   const [loaded, setLoaded] = useState<{ key: string; result: Result }>();
   const readLatest = useStableCallback(read);
   const isAffected = useStableCallback(affects);
+  const isLoaded = useStableCallback(() => loaded?.key === key);
 
   useEffect(() => {
-    if (!shown) return;
     let wanted = true;
     const refresh = coalesce(() =>
       library
@@ -38,13 +42,13 @@ export function useLibraryQuery<Result>(
         })
         .catch((error: unknown) => dispatch(reportFailure(error)))
     );
-    void refresh();
-    const unsubscribe = library.subscribe((commit) => isAffected(commit) && void refresh());
+    if (shown || !isLoaded()) void refresh();
+    const unsubscribe = library.subscribe((commit) => (shown || locksANote(commit)) && isAffected(commit) && void refresh());
     return () => {
       wanted = false;
       unsubscribe();
     };
-  }, [key, shown, library, dispatch, readLatest, isAffected]);
+  }, [key, shown, library, dispatch, readLatest, isAffected, isLoaded]);
 
   return loaded?.key === key ? loaded.result : undefined;
 }

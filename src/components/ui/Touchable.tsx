@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
+import { Platform, Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
 
 export interface TouchableProps extends Omit<PressableProps, "style" | "onPress"> {
   style?: StyleProp<ViewStyle>;
@@ -7,10 +7,18 @@ export interface TouchableProps extends Omit<PressableProps, "style" | "onPress"
 }
 
 /** Anything that can be pressed: a button unless told otherwise, which dims under the finger. */
-export function Touchable({ style, onPress, ...props }: TouchableProps): ReactElement {
+export function Touchable({ role = "button", style, onPress, ...props }: TouchableProps): ReactElement {
+  function onKeyDown(event: KeyboardEvent): void {
+    if (event.key !== " " || props.disabled) return;
+    event.preventDefault();
+    if (!event.repeat) onPress?.();
+  }
+
   return (
     <Pressable
-      role="button"
+      role={role}
+      // In a browser, Space presses only buttons by itself.
+      {...(Platform.OS === "web" && role !== "button" && { onKeyDown })}
       {...props}
       onPress={() => onPress?.()}
       style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
