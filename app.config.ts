@@ -7,6 +7,8 @@ const identifier = development ? "app.corkbell.dev" : "app.corkbell";
 
 /** Without it, Android draws a plan of the place instead of a map. */
 const androidMapKey = process.env.CORKBELL_ANDROID_MAP_KEY;
+/** The domain that serves the site association file for passkeys. */
+const passkeyDomain = process.env.CORKBELL_PASSKEY_DOMAIN;
 
 const NAVY = "#050F33";
 const asset = (name: string): string => `./src/assets/${name}.png`;
@@ -21,6 +23,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: identifier,
     supportsTablet: true,
+    associatedDomains: passkeyDomain ? [`webcredentials:${passkeyDomain}`] : undefined,
     entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
   },
   android: {

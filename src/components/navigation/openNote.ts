@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 
+import { expectNote } from "@/store/editor/stage";
 import { revealNote } from "@/store/openBoard/reveal";
 import type { AppThunk } from "@/store/root";
 
@@ -8,5 +9,6 @@ export const openNote =
   (noteId: string, { isNew = false } = {}): AppThunk =>
   async (dispatch) => {
     await dispatch(revealNote(noteId));
+    dispatch(expectNote(noteId, isNew));
     router.navigate(`/note/${noteId}${isNew ? "?new=1" : ""}`);
   };

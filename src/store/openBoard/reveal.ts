@@ -28,10 +28,12 @@ export const { selectNoteToReveal } = slice.injectInto(rootReducer).selectors;
 export const revealNote =
   (noteId: string): AppThunk =>
   async (dispatch, getState, { library }) => {
-    const [face] = await library.read((reader) => reader.faces([noteId]));
-    if (face?.deletedAt !== null || !selectBoards(getState()).some(({ id }) => id === face.boardId)) {
-      throw new Refusal("common.noteGone");
+    if (!getState().openBoard.faces.some(({ id }) => id === noteId)) {
+      const [face] = await library.read((reader) => reader.faces([noteId]));
+      if (face?.deletedAt !== null || !selectBoards(getState()).some(({ id }) => id === face.boardId)) {
+        throw new Refusal("common.noteGone");
+      }
+      await dispatch(openBoard(face.boardId));
     }
-    await dispatch(openBoard(face.boardId));
     dispatch(slice.actions.revealAsked(noteId));
   };
