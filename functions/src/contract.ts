@@ -78,6 +78,7 @@ export type Reason =
   | "codeExpired"
   | "noPasskeys"
   | "tooManyPasskeys"
+  | "passkeyNotAdded"
   | "passkeyRefused"
   | "storeNotSetUp"
   | "storeUnreachable"

@@ -51,7 +51,7 @@ export const addPasskey = callable<"addPasskey">(
     const result = await verifyRegistrationResponse({ ...expectations, response: response as RegistrationResponseJSON }).catch(
       logger.warn
     );
-    if (!result?.verified) throw new Refusal("passkeyRefused");
+    if (!result?.verified) throw new Refusal("passkeyNotAdded");
 
     const { id, publicKey, counter } = result.registrationInfo.credential;
     // The authenticator picks the id, so this must never replace another account's passkey.

@@ -34,13 +34,6 @@ export function Checkout(): ReactElement {
     <>
       {waiting ? <Banner message={t("billing.waiting")} /> : <Text tone="muted">{t("billing.priceHint")}</Text>}
       <Button
-        label={t(waiting ? "billing.checkAgain" : "billing.removeAds")}
-        busy={buying.busy}
-        disabled={restoring.busy}
-        onPress={buying.submit}
-      />
-      <ErrorText message={buying.error} />
-      <Button
         kind="quiet"
         label={t("billing.restore")}
         busy={restoring.busy}
@@ -48,6 +41,13 @@ export function Checkout(): ReactElement {
         onPress={restoring.submit}
       />
       <ErrorText message={restoring.error} />
+      <Button
+        label={t(waiting ? "billing.checkAgain" : "billing.removeAds")}
+        busy={buying.busy}
+        disabled={restoring.busy}
+        onPress={buying.submit}
+      />
+      <ErrorText message={buying.error} />
     </>
   );
 }

@@ -6,9 +6,12 @@ import { t } from "@/libs/i18n";
 import { selectAdFree } from "@/store/account/slice";
 
 import { Pitch } from "../account/Pitch";
+import { goBack } from "../navigation/goBack";
 import { Screen } from "../navigation/Screen";
+import { Button } from "../ui/Button";
 import { Group } from "../ui/Group";
 import { Row } from "../ui/Row";
+import { Text } from "../ui/Text";
 import { Checkout } from "./Checkout";
 
 const BENEFITS = [
@@ -22,6 +25,7 @@ export function UpgradeScreen(): ReactElement {
   return (
     <Screen title={t("billing.title")}>
       <Pitch icon={HeartIcon} color="rose" title={t(adFree ? "billing.thanks" : "billing.pitch")}>
+        {adFree && <Text tone="muted">{t("billing.gratitude")}</Text>}
         <Group>
           {BENEFITS.map(({ name, icon }) => (
             <Row
@@ -33,6 +37,7 @@ export function UpgradeScreen(): ReactElement {
           ))}
         </Group>
         {adFree === false && <Checkout />}
+        {adFree && <Button label={t("common.done")} onPress={goBack} />}
       </Pitch>
     </Screen>
   );
