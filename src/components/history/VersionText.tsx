@@ -32,7 +32,7 @@ function Line({ line, note }: { line: PreviewLine; note: Note }): ReactElement {
           {marker !== undefined && <Text tone="ink">{marker}</Text>}
         </View>
       )}
-      <Text selectable tone={task?.checked ? "mutedInk" : "ink"} style={styles.words}>
+      <Text selectable tone={task?.checked ? "mutedInk" : "ink"} style={[styles.words, task?.checked && styles.done]}>
         {spans.map((span, index) => (
           <Span key={index} style={styleOf(span, note)}>
             {span.text}
@@ -62,4 +62,5 @@ const styles = StyleSheet.create({
   line: { minHeight: TYPE.body.lineHeight, marginBottom: 2, flexDirection: "row", gap: 6 },
   lead: { alignItems: "flex-end" },
   words: { flex: 1 },
+  done: { textDecorationLine: "line-through" },
 });

@@ -59,11 +59,15 @@ function raisedAbove(winner: Entry, beaten: Entry, author: Author): Entry {
 /** A new conflict badge stands for a text that exists only as a version. */
 const raisedBadge = ({ value, changed }: Side): boolean => changed.includes("conflict") && Boolean(value?.conflictVersionId);
 
-/** New writing outlives a deletion that did not see it, and so does a record written afresh. A move or a pin does not. */
+/**
+ * New writing outlives a deletion that did not see it. So does a record that was taken out of the Trash or written
+ * afresh, as a restore does. A move or a pin does not.
+ */
 function outlivesDeletion(side: Side): boolean {
-  const { entry, changed } = side;
+  const { entry, value, changed } = side;
   const wrote = entry.type in WRITING && changed.includes("content");
-  return wrote || raisedBadge(side) || changed.length === Object.keys(entry.stamps).length;
+  const leftTrash = changed.includes("trash") && value?.deletedAt === null;
+  return wrote || leftTrash || raisedBadge(side) || changed.length === Object.keys(entry.stamps).length;
 }
 
 /** The later stamp takes each group. Fields and groups that this release does not know stay as the server has them. */

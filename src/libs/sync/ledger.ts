@@ -60,29 +60,32 @@ export function removeFrom(
   return runOver(tx, `DELETE FROM ${table} WHERE (type, id) IN ${KEYS}`, pairsOf(keys));
 }
 
-/** Marks documents to be read again, as the cursor will not bring them a second time. */
-export function want(tx: Transaction, keys: readonly RecordKey[], { unreadable }: { unreadable: boolean }): Promise<void> {
+/** Marks documents to be tried again, as the cursor will not bring them a second time, unless a later copy has come. */
+export function markUnreadable(tx: Transaction, documents: readonly RecordDocument[]): Promise<void> {
   return runOver(
     tx,
-    "INSERT OR REPLACE INTO sync_wanted SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)",
-    keys.map(({ type, id }) => [type, id, unreadable])
+    `INSERT OR REPLACE INTO sync_wanted SELECT k.value ->> 0, k.value ->> 1, true FROM json_each(?) k
+     LEFT JOIN sync_bases b ON b.type = k.value ->> 0 AND b.id = k.value ->> 1 WHERE k.value ->> 2 > ifnull(b.rev, 0)`,
+    documents.map(({ type, id, rev }) => [type, id, rev])
   );
 }
 
 /** Asks once more for copies that were seen already. One revision back, they count as news. */
 export async function wantAgain(tx: Transaction, keys: readonly RecordKey[]): Promise<void> {
   await runOver(tx, `UPDATE sync_bases SET rev = rev - 1 WHERE (type, id) IN ${KEYS}`, pairsOf(keys));
-  await want(tx, keys, { unreadable: false });
+  await runOver(tx, `INSERT OR REPLACE INTO sync_wanted SELECT *, false FROM ${KEYS}`, pairsOf(keys));
 }
 
 export function readWanted(reader: Reader, { unreadable }: { unreadable: boolean }): Promise<RecordKey[]> {
   return reader.select("SELECT type, id FROM sync_wanted WHERE unreadable = ?", Number(unreadable));
 }
 
-/** The notes that hold any of these records and have a change of their own waiting. */
+/** The notes and boards that hold any of these records and have a change of their own waiting. */
 export function readQueuedHolders(reader: Reader, keys: readonly RecordKey[]): Promise<RecordKey[]> {
   return reader.select(
-    `SELECT type, id FROM outbox WHERE type = 'notes' AND id IN (SELECT parent_id FROM records WHERE (type, id) IN ${KEYS})`,
+    `WITH parents AS (SELECT parent_id FROM records WHERE (type, id) IN ${KEYS})
+     SELECT type, id FROM outbox WHERE type IN ('notes', 'boards')
+       AND id IN (SELECT * FROM parents UNION SELECT parent_id FROM records WHERE type = 'notes' AND id IN parents)`,
     JSON.stringify(pairsOf(keys))
   );
 }
@@ -102,8 +105,9 @@ export function readUnchangedSince(reader: Reader, keys: readonly RecordKey[], b
     reader,
     `SELECT json_quote(k.value ->> 1) AS json FROM json_each(?) k WHERE NOT EXISTS (
        SELECT 1 FROM records r LEFT JOIN sync_bases b USING (type, id) LEFT JOIN outbox o USING (type, id)
+       LEFT JOIN sync_wanted w USING (type, id)
        WHERE (r.parent_id = k.value ->> 1 OR (r.type = k.value ->> 0 AND r.id = k.value ->> 1))
-         AND (o.seq OR b.synced_at IS NULL OR b.synced_at > ?))`,
+         AND (o.seq OR w.unreadable OR b.synced_at IS NULL OR b.synced_at > ?))`,
     JSON.stringify(pairsOf(keys)),
     before
   );

@@ -1,15 +1,15 @@
-import { partition, uniqBy } from "es-toolkit/array";
+import { groupBy, partition, uniqBy } from "es-toolkit/array";
 
-import { keyOf } from "@/domain/records";
+import { keyOf, RECORD_TYPES } from "@/domain/records";
 
 import type { Transaction } from "../database";
 import type { Channel } from "./channel";
 import { unpack } from "./documents";
-import { dateBases, readQueuedHolders, readStandings, readWanted, removeFrom, saveBases, want } from "./ledger";
+import { dateBases, markUnreadable, readQueuedHolders, readStandings, readWanted, removeFrom, saveBases } from "./ledger";
 import type { RecordDocument } from "./remote";
 import { settle, type Arrival } from "./settle";
 
-/** A part's tombstone may come before its note's. If that note has unsent text, it must be settled first to keep the part. */
+/** A tombstone may come before its holder's. A holder with an unsent change may outlive its own, so it is settled first. */
 async function fetchHoldersAtRisk(channel: Channel, documents: readonly RecordDocument[]): Promise<RecordDocument[]> {
   const tombstones = documents.filter(({ data }) => data === null);
   const holders = tombstones.length > 0 ? await channel.read((reader) => readQueuedHolders(reader, tombstones)) : [];
@@ -35,13 +35,14 @@ export async function receive(
 
   await channel.write(async (tx) => {
     await alongside?.(tx);
-    for (const some of partition(arrivals, ({ remote }) => remote.type === "notes")) await settle(tx, some);
+    const byType = groupBy(arrivals, ({ remote }) => remote.type);
+    for (const type of RECORD_TYPES) await settle(tx, byType[type] ?? []);
     await saveBases(
       tx,
       arrivals.map(({ document }) => document)
     );
     await dateBases(tx, known);
-    await want(tx, unreadable, { unreadable: true });
+    await markUnreadable(tx, unreadable);
   });
 }
 

@@ -35,9 +35,11 @@ async function decide(tx: Transaction, arrivals: readonly Arrival[]): Promise<Se
   });
 }
 
-/** A note that outlives a deletion from elsewhere keeps all that it holds here, as a fresh change. */
-async function holdOnToParts(tx: Transaction, noteIds: readonly string[]): Promise<void> {
-  await tx.apply(await tx.entries(await tx.dependents(noteIds)), { fresh: true });
+/** A record that outlives a deletion from elsewhere keeps what it holds here as a fresh change, but for what is in the Trash. */
+async function holdOnToParts(tx: Transaction, ids: readonly string[]): Promise<void> {
+  const held = await tx.entries(await tx.dependents(ids));
+  const wanted = held.filter(({ value }) => !(value && "deletedAt" in value && value.deletedAt !== null));
+  await tx.apply(wanted, { fresh: true });
 }
 
 /** A note that comes back after being deleted here takes back what the server still has of its parts. */
@@ -70,7 +72,7 @@ export async function settle(tx: Transaction, arrivals: readonly Arrival[]): Pro
     if (loser) await keepLosingCopy(tx, loser.type === "notes" ? loser.id : (parentIdOf(loser.type, loser.value) ?? ""), loser);
   }
 
-  const deletedThere = notes.filter(({ remote }) => !remote.value);
+  const deletedThere = all.filter(({ entry, remote }) => entry.value && !remote.value);
   const deletedHere = notes.filter(({ local }) => local?.value === null);
   const recovered = idsOf([...deletedThere, ...deletedHere.filter(({ queued }) => queued)]);
   await holdOnToParts(tx, idsOf(deletedThere));

@@ -150,3 +150,23 @@ test.each([
   await syncAll(b, a);
   expect([await textOn(a), await textOn(b)]).toEqual(["written offline", "written offline"]);
 });
+
+test.each([
+  ["notes", "n"],
+  ["boards", "home"],
+])("%s taken out of the Trash offline outlive a purge elsewhere, with all that they hold", async (type, id) => {
+  const { server, a, b } = await twoDevices({ notes: [aNote({ id: "n" }), aNote({ deletedAt: 1 })], alarms: [anAlarm("n")] });
+  await change(a, (tx) => tx.update(type, [id], { deletedAt: tx.now }));
+  await syncAll(a, b);
+  b.network.setOnline(false);
+  await change(b, (tx) => tx.update(type, [id], { deletedAt: null }));
+  server.now += 40 * DAY;
+  await syncAll(a);
+  expect(await allOn(a, "notes")).toEqual([]);
+
+  await syncAll(b, a);
+  for (const app of [a, b]) {
+    expect(await allOn(app, "notes")).toMatchObject([{ id: "n", boardId: "home", deletedAt: null }]);
+    expect(await allOn(app, "alarms")).toHaveLength(1);
+  }
+});
