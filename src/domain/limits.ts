@@ -28,5 +28,8 @@ export const LIMITS = {
   linkPreviewBytes: 2 * MB,
   linkPreviewMs: 10_000,
   importedNotes: 100_000,
+  zipEntries: 500_000,
+  /** The least, where the others are the most. */
+  passphraseCharacters: 8,
   zipRecordsEntryBytes: 50 * MB,
 } as const;
