@@ -27,6 +27,7 @@ test("the editor suggests tags as they are typed, and refuses a blank or long on
   await openCard(page, "Lake");
   await insert(page, "Tags");
   const typed = field(page, "Add a tag");
+  await expect(typed).toBeFocused();
   await typed.fill(" # ");
   await typed.press("Enter");
   await expect(page.getByRole("alert")).toHaveText("Type a name first.");
@@ -91,4 +92,16 @@ test("Favourites lists the pinned notes of every board, and unpins with Undo", a
   await button(page, "Undo").click();
   await favourites.click();
   await expect(field(page, "Title")).toHaveValue("Report");
+});
+
+test("choosing a tag on the canvas dims the other cards", async ({ page, launch }) => {
+  await launch(library);
+  await button(page, "Highlight a tag").click();
+  await expect(button(page.getByRole("dialog"), /^#/)).toHaveText(["food1 note", "travel1 note"]);
+  await button(page, "#food, 1 note").click();
+  await expect(card(page, "Lake")).toHaveCSS("opacity", "0.25");
+  await expect(card(page, "Market")).toHaveCSS("opacity", "1");
+
+  await button(page, "Stop highlighting #food").click();
+  await expect(card(page, "Lake")).toHaveCSS("opacity", "1");
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { SIZE, SPACE } from "@/constants/theme";
 import type { NoteFace } from "@/domain/notes/face";
 import { useAction } from "@/hooks/store";
+import { useColumns } from "@/hooks/useColumns";
 import { useLibraryQuery } from "@/hooks/useLibraryQuery";
 import { readFavourites } from "@/libs/database/favourites";
 import { t, titleOf } from "@/libs/i18n";
@@ -24,7 +25,7 @@ function Favourite({ face }: { face: NoteFace }): ReactElement {
   const act = useAction();
   return (
     <View>
-      <ListedNote face={face} />
+      <ListedNote face={face} style={styles.tile} />
       <Touchable
         aria-label={t("search.favourites.unpin", { title: titleOf(face) })}
         onPress={() => act(removeFavourite(face))}
@@ -35,6 +36,7 @@ function Favourite({ face }: { face: NoteFace }): ReactElement {
 }
 
 export function FavouriteList(): ReactElement {
+  const columns = useColumns();
   const faces = useLibraryQuery("favourites", readFavourites, (commit) => commit.faces.size > 0 || commit.types.has("boards"));
   return (
     <>
@@ -51,6 +53,7 @@ export function FavouriteList(): ReactElement {
       ) : (
         <FlashList
           data={faces}
+          numColumns={columns}
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.list}
           ListHeaderComponent={
@@ -66,7 +69,8 @@ export function FavouriteList(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingBottom: PLUS_CLEARANCE },
-  count: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.xs },
+  tile: { marginHorizontal: SPACE.sm },
+  list: { paddingHorizontal: SPACE.sm, paddingBottom: PLUS_CLEARANCE },
+  count: { paddingHorizontal: SPACE.sm, paddingBottom: SPACE.xs },
   overPin: { position: "absolute", top: 0, right: 0, width: SIZE.target, height: SIZE.target },
 });

@@ -5,6 +5,7 @@ import { TagIcon } from "react-native-heroicons/outline";
 
 import { SPACE } from "@/constants/theme";
 import { tagsLike } from "@/domain/tags/tags";
+import { useColumns } from "@/hooks/useColumns";
 import type { CountedTag } from "@/libs/database/tags";
 import { t } from "@/libs/i18n";
 
@@ -20,6 +21,7 @@ import { useCountedTags } from "./useTags";
 
 export function TagList(): ReactElement | null {
   const tags = useCountedTags();
+  const columns = useColumns();
   const [typed, setTyped] = useState("");
   const [menuFor, setMenuFor] = useState<CountedTag>();
 
@@ -37,6 +39,7 @@ export function TagList(): ReactElement | null {
       {/* Rows go by their place, not their id, so that the Tab key follows the order on screen after a change. */}
       <FlashList
         data={tagsLike(tags, typed)}
+        numColumns={columns}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
@@ -52,5 +55,5 @@ export function TagList(): ReactElement | null {
 
 const styles = StyleSheet.create({
   field: { marginHorizontal: SPACE.lg, marginBottom: SPACE.xs },
-  list: { paddingHorizontal: SPACE.lg, paddingBottom: PLUS_CLEARANCE },
+  list: { paddingHorizontal: SPACE.md, paddingBottom: PLUS_CLEARANCE },
 });

@@ -27,9 +27,7 @@ export function TagRow({ tag, onMenu }: { tag: CountedTag; onMenu: () => void })
           <Icon glyph={HashtagIcon} size={20} color={palette.accent} />
         </View>
         <View style={styles.words}>
-          <Text variant="strong" numberOfLines={2}>
-            {tag.name}
-          </Text>
+          <Text variant="strong">{tag.name}</Text>
           <Text variant="detail" tone="muted">
             {t("common.notes", { count: tag.notes })}
           </Text>
@@ -41,7 +39,13 @@ export function TagRow({ tag, onMenu }: { tag: CountedTag; onMenu: () => void })
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", marginBottom: SPACE.sm, borderRadius: RADIUS.bar },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    marginHorizontal: SPACE.xs,
+    marginBottom: SPACE.sm,
+    borderRadius: RADIUS.bar,
+  },
   open: { flex: 1, flexDirection: "row", alignItems: "center", padding: 10, paddingRight: 0, gap: SPACE.md },
   sign: { width: 44, height: 44, borderRadius: RADIUS.card, alignItems: "center", justifyContent: "center" },
   words: { flex: 1 },
