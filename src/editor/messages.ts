@@ -46,7 +46,7 @@ export interface BlockSplice {
 
 export interface FocusOptions {
   /** Without it, the caret stays where it was. */
-  at?: "start" | "end";
+  atEnd?: boolean;
   /** Keeps an on-screen keyboard down until the text is tapped. */
   quietly?: boolean;
 }

@@ -95,6 +95,20 @@ test("lines pasted into a checklist become its items, and a paste past a limit c
   expect(await view.told("refused")).toMatchObject([{ key: "editor.tooLong" }, { key: "editor.pasteTooDeep" }]);
 });
 
+test("pasted plain text keeps its signs, and its addresses become links that typing does not lengthen", async ({
+  page,
+  view,
+}) => {
+  await view.open("");
+  await pasteInto(view.text, { "text/plain": "__init__ *is* at\nhttps://site.test/a" });
+  await page.keyboard.type(" too");
+  expect(runsOf(await view.body()).map(({ text, href }) => [text, href])).toEqual([
+    ["__init__ *is* at", undefined],
+    ["https://site.test/a", "https://site.test/a"],
+    [" too", undefined],
+  ]);
+});
+
 test("a body from a newer release shows its words, and is not rewritten by being opened", async ({ view }) => {
   await view.open(JSON.stringify({ type: "doc", content: [{ ...JSON.parse(bodyOf("safe 9137")), type: "callout" }] }));
   await expect(view.text).toHaveText("safe 9137");

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { SPACE } from "@/constants/theme";
@@ -61,6 +61,10 @@ export function NoteScroll({ page, noteId, shown, covered, above, below }: Props
     }
   });
 
+  // The keyboard or one of the toolbar's trays has opened.
+  const onRoomChange = useEffectEvent(revealCaret);
+  useEffect(() => onRoomChange(), [room, covered]);
+
   useLayoutEffect(() => {
     caret.current = undefined;
     if (place.current.offset > 0) scroll.current?.scrollTo({ y: 0, animated: false });
@@ -91,7 +95,7 @@ export function NoteScroll({ page, noteId, shown, covered, above, below }: Props
         onResponderRelease={(event) => {
           // A browser would follow the touch with a click, which takes the keyboard away again.
           event.preventDefault();
-          page.focus({ at: "end" });
+          page.focus({ atEnd: true });
         }}
         style={[styles.rest, { minHeight: covered + SPACE.xl }]}
       />

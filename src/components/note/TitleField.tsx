@@ -35,7 +35,7 @@ export function TitleField({ editor, autoFocus }: { editor: OpenEditor; autoFocu
     const { key, isComposing } = event.nativeEvent as { key: string; isComposing?: boolean };
     if (key !== "Enter" || isComposing) return;
     event.preventDefault();
-    page.focus({ at: "start" });
+    page.focus();
   }
 
   return (
@@ -51,9 +51,7 @@ export function TitleField({ editor, autoFocus }: { editor: OpenEditor; autoFocu
       enterKeyHint="next"
       submitBehavior="submit"
       scrollEnabled={false}
-      {...(Platform.OS === "web"
-        ? { onKeyPress: leaveOnEnter, rows: 1 }
-        : { onSubmitEditing: () => page.focus({ at: "start" }) })}
+      {...(Platform.OS === "web" ? { onKeyPress: leaveOnEnter, rows: 1 } : { onSubmitEditing: () => page.focus() })}
       style={[styles.title, { fontSize: TYPE.title.fontSize * scale, lineHeight: TYPE.title.lineHeight * scale }]}
     />
   );

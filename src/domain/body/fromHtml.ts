@@ -22,6 +22,7 @@ export function refuseIfTooLarge(html: string): void {
 /** Markup from any app as a note's body, and the addresses of its pictures, which a body cannot hold. */
 export function readHtml(html: string): { body: BodyNode; pictures: string[] } {
   refuseIfTooLarge(html);
+  if (/\0[^\0]/.test(html.slice(0, 1000))) throw new Refusal("editor.pasteNotText");
   const reader = new HtmlReader();
   new Parser(reader).end(html.replace(WINDOWS_HEADER, ""));
 

@@ -1,4 +1,5 @@
 import { Extension, type Extensions } from "@tiptap/core";
+import { Link } from "@tiptap/extension-link";
 import { TaskItem, TaskList } from "@tiptap/extension-list";
 import { TextStyleKit } from "@tiptap/extension-text-style";
 import type { Node } from "@tiptap/pm/model";
@@ -63,8 +64,14 @@ export const extensions = (emptyTaskLabel: () => string): Extensions => [
     horizontalRule: false,
     gapcursor: false,
     trailingNode: false,
-    link: { openOnClick: false, defaultProtocol: "https", HTMLAttributes: { target: null, rel: null } },
+    link: false,
     undoRedo: { depth: LIMITS.undoSteps },
+  }),
+  // What is typed after a link is not part of it.
+  Link.extend({ inclusive: false }).configure({
+    openOnClick: false,
+    defaultProtocol: "https",
+    HTMLAttributes: { target: null, rel: null },
   }),
   TextStyleKit.configure({ lineHeight: false }),
   TaskList,

@@ -36,6 +36,8 @@ let caretToldAt = -Infinity;
 const editor = new Editor({
   element: document.body,
   editable: false,
+  // The other rules would take the stars and underscores out of pasted text.
+  enablePasteRules: ["link"],
   extensions: extensions(() => visit.words?.emptyTask ?? ""),
   editorProps: {
     handleScrollToSelection() {
@@ -125,7 +127,7 @@ function act(message: HostMessage): unknown {
       return applyLook(view, message.look);
     case "focus":
       view.dom.inputMode = message.quietly ? "none" : "text";
-      if (message.at) editor.commands.focus(message.at);
+      if (message.atEnd) editor.commands.focus("end");
       return view.focus();
     case "prepend": {
       const range = { from: 0, to: editor.isEmpty ? view.state.doc.content.size : 0 };

@@ -13,9 +13,14 @@ import { Refusal } from "@/domain/refusal";
 import { tell } from "./bridge";
 import { sliceToPaste } from "./documents";
 
+/** Addresses in pasted text become links. Each is an edit of its own, which is too slow for a very long text. */
+const LONGEST_SCANNED = 50_000;
+
 function insert(view: EditorView, body: BodyNode): void {
   const { schema, selection, tr } = view.state;
-  view.dispatch(tr.replaceSelection(sliceToPaste(schema.nodeFromJSON(body), selection.$from)).scrollIntoView());
+  const doc = schema.nodeFromJSON(body);
+  if (doc.content.size < LONGEST_SCANNED) tr.setMeta("uiEvent", "paste");
+  view.dispatch(tr.replaceSelection(sliceToPaste(doc, selection.$from)).scrollIntoView());
 }
 
 function pasteLink(view: EditorView, url: string): void {

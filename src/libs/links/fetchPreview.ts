@@ -1,5 +1,4 @@
 import { LIMITS } from "@/domain/limits";
-import { previewOf } from "@/domain/links/preview";
 
 import { download, type Download } from "./download";
 
@@ -25,6 +24,7 @@ export async function fetchPreview(url: string): Promise<FetchedPreview | null> 
     const page = await get(url, "text/html,application/xhtml+xml,*/*;q=0.8", PAGES_AND_PICTURES);
     if (!page) return null;
     if (PICTURES.test(page.contentType)) return { title: null, siteName: null, image: pictureIn(page) };
+    const { previewOf } = await import("@/domain/markup");
     const { title, siteName, image } = previewOf(page.bytes, page.url, page.contentType);
     return { title, siteName, image: image ? pictureIn(await get(image, "image/*", PICTURES)) : null };
   } finally {

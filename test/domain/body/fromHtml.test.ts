@@ -71,6 +71,10 @@ test("markup past a limit is refused, and markup at it is taken", () => {
   expect(() => bodyFromHtml(" ".repeat(20_000_001))).toThrow("editor.pasteTooLarge");
 });
 
+test("a file that is not text is refused", () => {
+  expect(() => bodyFromHtml("\ufffdPNG\r\n\0\0\0\rIHDR")).toThrow("editor.pasteNotText");
+});
+
 test("any soup of tags gives a document that the editor accepts, with every word in order", () => {
   const schema = getSchema(extensions(() => ""));
   const tag = fc.constantFrom(..."p div ul ol li b i s u a table tr td h1 pre blockquote br span input".split(" "));

@@ -47,7 +47,7 @@ export class LineWriter {
     if (!keepsSpace && this.swallowsSpace) text = text.replace(/^ /, "");
     if (!text) return;
 
-    this.count(text.trim().length);
+    this.count(text === "\n" || text === "\u00a0" ? 1 : text.trim().length);
     this.swallowsSpace = !keepsSpace && text.endsWith(" ");
     this.propped ||= text.includes("\u00a0");
     // Browsers copy an ordinary space beside a link as an unbreakable one, in an element of its own.
