@@ -2,7 +2,7 @@ import AxeBuilder from "@axe-core/playwright";
 
 import { aBoard } from "../support/library";
 import { button, expect, field, test } from "./support/app";
-import { card, noteText } from "./support/editor";
+import { card, noteText, openCard } from "./support/editor";
 import { A_PDF, bring, downloadBy } from "./support/media";
 import { readStored } from "./support/storage";
 
@@ -39,12 +39,12 @@ test.describe("installed", () => {
     await page.getByRole("radio", { name: "Work" }).click();
     await button(page, "Save").click();
 
-    await card(page, "Boiler service").click();
+    await openCard(page, "Boiler service");
     await button(page, `Options for ${A_PDF.name}`).click();
     expect((await downloadBy(page, page.getByRole("button", { name: /^Download/ }))).bytes).toEqual(A_PDF.buffer);
     await page.goto("/boards");
-    await expect(card(page, "Work").first()).toContainText("1 note");
-    await expect(card(page, "Home").first()).toContainText("0 notes");
+    await expect(page.getByRole("button", { name: /^Work,/ })).toContainText("1 note");
+    await expect(page.getByRole("button", { name: /^Home,/ })).toContainText("0 notes");
     await expect(sheetOf(page)).toBeHidden();
   });
 });
