@@ -30,7 +30,7 @@ export interface DrawingPageProps {
 
 const FIRST_PEN: Pen = { tool: "pen", color: INKS[0].color, width: PEN_WIDTHS[1].width };
 
-export function DrawingPage({ noteId, drawing, onClose }: DrawingPageProps): ReactElement | null {
+export default function DrawingPage({ noteId, drawing, onClose }: DrawingPageProps): ReactElement | null {
   const face = useFace(noteId);
   const insets = useSafeAreaInsets();
   const { easel, send, failure, finish } = useEasel(noteId, drawing);

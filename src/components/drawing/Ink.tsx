@@ -1,4 +1,3 @@
-import { chunk } from "es-toolkit/array";
 import { memo, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
@@ -6,33 +5,29 @@ import Svg, { Circle } from "react-native-svg";
 import { ON_NOTE } from "@/constants/noteColors";
 import { seenBy } from "@/domain/canvas/camera";
 import type { Size } from "@/domain/canvas/geometry";
-import { ERASER_REACH, shapesIn, type Easel, type Slots } from "@/domain/drawing/easel";
+import { ERASER_REACH, type Easel, type Slots } from "@/domain/drawing/easel";
 import { runsOf, viewBoxOf } from "@/domain/drawing/picture";
+import type { Shape } from "@/domain/drawing/shapes";
 
 import { Runs } from "./Runs";
 
-const SLOTS_PER_BATCH = 25;
 /** A drawing with more shapes is moved as a picture during a pinch, and drawn sharp again after it. */
 const REDRAWN_WHILE_MOVING = 150;
 
 const areSame = (one: Slots, other: Slots): boolean =>
   one.length === other.length && one.every((shape, index) => shape === other[index]);
 
-const Batch = memo(
-  function Batch({ slots }: { slots: Slots }): ReactElement {
-    return <Runs runs={runsOf(shapesIn(slots))} />;
-  },
-  (before, after) => areSame(before.slots, after.slots)
-);
+/** A path of its own, so that erasing it repaints only where it was. */
+const Stroke = memo(function Stroke({ shape }: { shape: Shape }): ReactElement {
+  return <Runs runs={runsOf([shape])} />;
+});
 
 const DryInk = memo(
   function DryInk({ slots, viewBox }: { slots: Slots; viewBox: string }): ReactElement {
     return (
       <View style={styles.sheet}>
         <Svg width="100%" height="100%" viewBox={viewBox}>
-          {chunk(slots, SLOTS_PER_BATCH).map((batch, index) => (
-            <Batch key={index} slots={batch} />
-          ))}
+          {slots.map((shape, index) => shape && <Stroke key={index} shape={shape} />)}
         </Svg>
       </View>
     );
@@ -60,7 +55,7 @@ export function Ink({ easel, size }: { easel: Easel; size: Size }): ReactElement
       <DryInk slots={slots.slice(opened)} viewBox={viewBox} />
       <View style={styles.sheet}>
         <Svg width="100%" height="100%" viewBox={viewBox}>
-          {mark?.shape && <Runs runs={runsOf([mark.shape])} />}
+          {mark?.shape && <Stroke shape={mark.shape} />}
           {mark?.shape === null && (
             <Circle
               cx={mark.last.x}

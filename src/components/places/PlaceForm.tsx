@@ -34,7 +34,7 @@ export interface PlaceFormProps {
 
 const TRIGGERS = (["enter", "leave"] as const).map((value) => ({ value, label: t(`places.trigger.${value}`) }));
 
-export function PlaceForm({ noteId, place, onClose }: PlaceFormProps): ReactElement {
+export default function PlaceForm({ noteId, place, onClose }: PlaceFormProps): ReactElement {
   const dispatch = useAppDispatch();
   const act = useAction();
   const { access } = useAppSelector(selectPlaces);

@@ -2,7 +2,7 @@ import { lazy, Suspense, type ReactElement } from "react";
 
 import type { PlaceFormProps } from "./PlaceForm";
 
-const PlaceForm = lazy(async () => ({ default: (await import("./PlaceForm")).PlaceForm }));
+const PlaceForm = lazy(() => import("./PlaceForm"));
 
 /** The Location Reminder Sheet, loaded on first use. */
 export function PlaceSheet(props: PlaceFormProps): ReactElement {
