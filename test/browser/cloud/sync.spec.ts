@@ -1,9 +1,7 @@
 import { aBoard, aNote } from "../../support/library";
-import { expect, newAddress, signIn, test } from "../support/account";
+import { expect, newAddress, signIn, syncMark, test } from "../support/account";
 import { button, field } from "../support/app";
 import { card, noteText, openCard } from "../support/editor";
-
-const mark = (page, state) => button(page, `Sync: ${state}`);
 
 test.beforeEach(async ({ page, secondDevice, launch }) => {
   const address = newAddress();
@@ -11,7 +9,7 @@ test.beforeEach(async ({ page, secondDevice, launch }) => {
   await launch({}, { page: secondDevice, device: { boardHistory: ["home"] } });
   for (const device of [page, secondDevice]) {
     await signIn(device, address);
-    await expect(mark(device, "Everything is synced")).toBeVisible();
+    await expect(syncMark(device)).toBeVisible();
   }
 });
 
@@ -25,7 +23,7 @@ test("a note made in airplane mode appears on a second device within 30 seconds 
   await button(page, "New note").click();
   await field(page, "Title").fill("Written in the air");
   await button(page, "Back").click();
-  await mark(page, "Offline").click();
+  await syncMark(page, "Offline").click();
   await expect(page.getByText("Your changes are safe on this device")).toBeVisible();
   await expect(page.getByText("1 change", { exact: true })).toBeVisible();
   await expect(card(secondDevice, "Written in the air")).toBeHidden();
@@ -43,7 +41,8 @@ test("a conflict's badge leads to the losing copy with its device, and goes once
   await noteText(secondDevice).fill("milk and bread");
   await expect(noteText(page)).toHaveText("milk and bread");
 
-  await page.context().setOffline(true);
+  // Both, since Chromium's offline mode leaves an open stream running.
+  for (const device of [page, secondDevice]) await device.context().setOffline(true);
   for (const [device, text] of [
     [secondDevice, "oat milk"],
     [page, "milk and eggs"],
@@ -52,7 +51,7 @@ test("a conflict's badge leads to the losing copy with its device, and goes once
     await button(device, "Back").click();
     await expect(device.getByRole("group", { name: "Canvas" })).toContainText(text);
   }
-  await page.context().setOffline(false);
+  for (const device of [page, secondDevice]) await device.context().setOffline(false);
   await expect(card(secondDevice, "Shopping.*Changed on two devices")).toBeVisible();
 
   await openCard(page, "Shopping");

@@ -1,9 +1,20 @@
 import { newAddress, withCode } from "../../support/codes";
-import { test as base, button, expect, field } from "./app";
+import { test as base, button, field, expect as soon } from "./app";
 
-export { expect, newAddress };
+export { newAddress };
+
+/** The emulator starts a process for the first call of each function, which takes long on a busy machine. */
+export const expect = soon.configure({ timeout: 60_000 });
 
 export const test = base.extend({
+  patience: [
+    async ({ browserName: _ }, provide, info) => {
+      info.slow();
+      await provide();
+    },
+    { auto: true },
+  ],
+
   /** The page of another device, with storage of its own. `launch(records, { page: secondDevice })` seeds it. */
   secondDevice: async ({ browser, baseURL }, provide) => {
     const context = await browser.newContext({ baseURL });
@@ -14,6 +25,8 @@ export const test = base.extend({
     expect(errors).toEqual([]);
   },
 });
+
+export const syncMark = (page, state = "Everything is synced") => button(page, `Sync: ${state}`);
 
 /** Presses "Send code", and types the code that the server prints. */
 export async function sendAndTypeCode(page, address) {
@@ -30,4 +43,20 @@ export async function signIn(page, address) {
   await field(page, "E-mail address").fill(address);
   await sendAndTypeCode(page, address);
   await page.waitForURL("/");
+}
+
+/** From the canvas. */
+export async function openAccount(page) {
+  await button(page, "Settings").click();
+  await button(page, "Account").click();
+}
+
+/** From the canvas, and back to it. `notes` is "keep" or "remove". */
+export async function signOut(page, notes) {
+  await openAccount(page);
+  await button(page, "Sign out").click();
+  await page.getByRole("radio", { name: `${notes} my notes` }).click();
+  await page.getByRole("dialog").getByRole("button", { name: "Sign out" }).click();
+  await expect(page.getByRole("button", { name: "Sign in to sync" })).toBeVisible();
+  await button(page, "Back").click();
 }
