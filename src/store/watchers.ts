@@ -1,6 +1,7 @@
 import { watchAccount } from "./account/watch";
 import { watchAlarms } from "./alarms/watch";
 import { watchAttachments } from "./attachments/watch";
+import { watchStorage } from "./backup/watch";
 import { watchPurchases } from "./billing/watch";
 import { watchDrawings } from "./drawing/actions";
 import { watchDrafts } from "./editor/drafts";
@@ -25,6 +26,7 @@ const WATCHERS: Watcher[] = [
   watchShares,
   watchDrawings,
   watchAccount,
+  watchStorage,
 ];
 
 /** Starts all that goes on while the app is open. */

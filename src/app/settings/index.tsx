@@ -5,6 +5,7 @@ import { InformationCircleIcon } from "react-native-heroicons/outline";
 
 import { AccountGroup } from "@/components/account/AccountGroup";
 import { RemindersRow } from "@/components/alarms/RemindersRow";
+import { BackUpRow, RestoreRow } from "@/components/backup/BackupRows";
 import { RemoveAdsRow, RestorePurchaseRow } from "@/components/billing/PurchaseRows";
 import { PasscodeRow } from "@/components/lock/PasscodeRow";
 import { Screen } from "@/components/navigation/Screen";
@@ -23,6 +24,10 @@ export default function SettingsRoute(): ReactElement {
         <ThemeRow />
         <RemindersRow />
         <PasscodeRow />
+      </Group>
+      <Group title={t("settings.groups.data")}>
+        <BackUpRow />
+        <RestoreRow />
       </Group>
       <Group title={t("common.appName")}>
         <RemoveAdsRow />

@@ -3,8 +3,9 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SIZE, SPACE } from "@/constants/theme";
-import { useServices } from "@/hooks/store";
+import { useAppSelector, useServices } from "@/hooks/store";
 import { t } from "@/libs/i18n";
+import { selectAccount } from "@/store/account/slice";
 
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
@@ -12,6 +13,7 @@ import { Touchable } from "../ui/Touchable";
 /** The ways in for someone who has notes already. */
 export function FirstRunLinks(): ReactElement {
   const { cloud } = useServices();
+  const account = useAppSelector(selectAccount);
   const link = (label: string, onPress: () => unknown): ReactElement => (
     <Touchable onPress={onPress} style={styles.link}>
       <Text variant="label" tone="muted">
@@ -20,7 +22,13 @@ export function FirstRunLinks(): ReactElement {
     </Touchable>
   );
 
-  return <View style={styles.links}>{cloud && link(t("account.signIn"), () => router.push("/sign-in"))}</View>;
+  return (
+    <View style={styles.links}>
+      {account && link(t("common.sections.settings"), () => router.push("/settings"))}
+      {cloud && !account && link(t("account.signIn"), () => router.push("/sign-in"))}
+      {link(t("backup.restore.link"), () => router.push("/settings/restore"))}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

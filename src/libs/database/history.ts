@@ -50,9 +50,13 @@ export async function keepVersions(tx: Transaction, noteIds: readonly string[]):
   for (const ids of chunk(noteIds, BATCH)) await keepStates(tx, await readStates(tx, ids));
 }
 
-/** Keeps a note as it was before some of its records changed. */
-export async function keepEarlierState(tx: Transaction, noteId: string, before: readonly Entry[]): Promise<void> {
-  await keepStates(tx, await readStates(tx, [noteId], before));
+/** Keeps each note as it would be with other copies of some of its records. */
+export async function keepOtherCopies(tx: Transaction, copies: readonly [noteId: string, instead: Entry[]][]): Promise<void> {
+  for (const batch of chunk(copies, BATCH)) {
+    const noteIds = batch.map(([noteId]) => noteId);
+    const instead = batch.flatMap(([, entries]) => entries);
+    await keepStates(tx, await readStates(tx, noteIds, instead));
+  }
 }
 
 /** Puts a note that was just edited here at the top of its History, also when the edit led back to an earlier state. */

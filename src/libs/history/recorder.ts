@@ -1,7 +1,7 @@
 import { editedNotes } from "@/domain/history/edits";
 
 import type { Library, Transaction } from "../database";
-import { keepEarlierState, keepEdit } from "../database/history";
+import { keepEdit, keepOtherCopies } from "../database/history";
 
 const REST_MS = 2000;
 
@@ -31,7 +31,7 @@ export function recordHistory(library: Library, onFailure: (error: unknown) => v
     if (origin !== "user" && origin !== "undo") return;
     for (const [noteId, before] of editedNotes(changes)) {
       // History lacks the earlier state of a note that was imported or copied, or whose last edit ended in a crash.
-      if (!resting.has(noteId)) void write((tx) => keepEarlierState(tx, noteId, before));
+      if (!resting.has(noteId)) void write((tx) => keepOtherCopies(tx, [[noteId, before]]));
       keepOnceRested(noteId);
     }
     const made = faces.size === 1 && changes.find(({ type, before, after }) => type === "notes" && !before && after);

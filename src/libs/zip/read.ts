@@ -1,7 +1,7 @@
 import { concatBytes } from "@noble/hashes/utils.js";
 import * as zip from "@zip.js/zip.js/index-native.js";
 
-import { MB } from "@/domain/limits";
+import { LIMITS, MB } from "@/domain/limits";
 
 import { CHUNK_BYTES, type Bytes, type LocalFile } from "../files/file";
 import { FileRanges } from "./FileRanges";
@@ -34,7 +34,7 @@ function checked(entry: zip.FileEntry): ZipEntry {
   const { filename: name, uncompressedSize: size } = entry;
 
   async function stream(limit: number, write: Write): Promise<void> {
-    if (size > limit) throw new ZipFault("tooLarge", { name, max: limit / (limit % CHUNK_BYTES ? MB : CHUNK_BYTES) });
+    if (size > limit) throw new ZipFault("tooLarge", { name, max: Math.round(limit / (limit % MB ? CHUNK_BYTES : MB)) });
     let writing = Promise.resolve();
     try {
       await entry.getData(new WritableStream<Bytes>({ write: (bytes) => (writing = write(bytes)) }));
@@ -59,8 +59,10 @@ export async function readZip(file: LocalFile): Promise<ZipEntry[]> {
   // Unless it is asked to check, zip.js reads a damaged entry without complaint.
   const reader = new zip.ZipReader(new FileRanges({ ...file, read }), { checkCrc32: true, normalizeFilename: tidyPath });
   const entries: ZipEntry[] = [];
+  let listed = 0;
   try {
     for await (const entry of reader.getEntriesGenerator()) {
+      if (++listed > LIMITS.zipEntries) throw new ZipFault("tooMany", { max: LIMITS.zipEntries });
       if (!entry.directory && !SYSTEM_FILE.test(entry.filename)) entries.push(checked(entry));
     }
   } catch (error) {

@@ -18,7 +18,8 @@ export interface ZipEntry {
 /** Text is compressed. Anything else is stored as it is, and a `Fill`, whose size is not known, as ZIP64. */
 export type AddToZip = (path: string, content: string | LocalFile | Fill, modifiedAt?: number) => Promise<void>;
 
-type Reason = "notZip" | "cutShort" | "unreadable" | "outside" | "damaged" | "tooLarge" | "expands" | "password" | "method";
+type Reason =
+  "notZip" | "cutShort" | "unreadable" | "outside" | "damaged" | "tooMany" | "tooLarge" | "expands" | "password" | "method";
 
 /** Why a zip, or the entry `name` in it, cannot be read. */
 export class ZipFault extends Refusal {

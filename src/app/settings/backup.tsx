@@ -1,0 +1,1 @@
+export { BackUpScreen as default } from "@/components/backup/BackUpScreen";

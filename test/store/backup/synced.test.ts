@@ -1,0 +1,67 @@
+import { describe, expect, test } from "vitest";
+
+import { anAlarm, aNote } from "../../support/library";
+import { allOn, attach, connect, syncAll, textOn, twoDevices, write } from "../../support/sync/devices";
+import { backupOf, contentsOf, device, keepVersionsOf, liveTitles, restoreOn } from "./support";
+
+const FIVE_MINUTES = 300_000;
+
+async function backedUpThenDeleted() {
+  const notes = Array.from({ length: 20 }, (_, index) => aNote({ id: index ? `n${index}` : "n", title: `Note ${index}` }));
+  const { server, a, b } = await twoDevices({ notes, alarms: [anAlarm("n")] });
+  await attach(a, Buffer.from("photo"));
+  await keepVersionsOf(a, "n1");
+  const bytes = await backupOf(a);
+  const contents = await contentsOf(a);
+  await syncAll(a, b);
+  b.clock.now += FIVE_MINUTES;
+  await b.library.write("user", (tx) => tx.erase("boards", ["home"]));
+  await syncAll(b, a);
+  expect(await allOn(a, "notes")).toEqual([]);
+  a.clock.now += 2 * FIVE_MINUTES;
+  return { server, a, b, bytes, contents };
+}
+
+async function expectOnAll(contents, ...apps) {
+  await syncAll(...apps);
+  for (const app of apps) {
+    expect(await liveTitles(app)).toHaveLength(20);
+    expect(await contentsOf(app)).toEqual(contents);
+  }
+}
+
+describe.each(["merge", "replace"])("%s", (mode) => {
+  test("20 notes that were deleted forever are back on both devices", async () => {
+    const { a, b, bytes, contents } = await backedUpThenDeleted();
+    await restoreOn(a, bytes, mode);
+    await expectOnAll(contents, a, b);
+  });
+
+  test("sync does not delete them again on a device that restores first and signs in later", async () => {
+    const { server, a, b, bytes, contents } = await backedUpThenDeleted();
+    const fresh = await device({}, {}, { now: a.clock.now });
+    await restoreOn(fresh, bytes, mode);
+    await expectOnAll(contents, await connect(fresh, server), a, b);
+  });
+});
+
+test("an old backup that is merged before signing in does not overwrite the account's newer text", async () => {
+  const { server, a } = await twoDevices();
+  const bytes = await backupOf(a);
+  a.clock.now += FIVE_MINUTES;
+  await write(a, "v2");
+  await syncAll(a);
+  const fresh = await device({}, {}, { now: a.clock.now + FIVE_MINUTES });
+  await restoreOn(fresh, bytes, "merge");
+  await syncAll(await connect(fresh, server), a);
+  expect([await textOn(a), await textOn(fresh)]).toEqual(["v2", "v2"]);
+});
+
+test("a backup holds the versions that another device made", async () => {
+  const { a, b } = await twoDevices();
+  await keepVersionsOf(b, "n");
+  await syncAll(b);
+  const fresh = await device();
+  await restoreOn(fresh, await backupOf(a), "merge");
+  expect(await allOn(fresh, "versions")).toHaveLength(1);
+});
