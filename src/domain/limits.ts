@@ -28,6 +28,7 @@ export const LIMITS = {
   linkPreviewBytes: 2 * MB,
   linkPreviewMs: 10_000,
   importedNotes: 100_000,
+  importedTextBytes: 500 * MB,
   zipEntries: 500_000,
   /** The least, where the others are the most. */
   passphraseCharacters: 8,

@@ -2,3 +2,4 @@
 // would be moved by the bundler into the script that every launch loads.
 export { bodyFromHtml, EMBEDDED_PICTURE, readHtml } from "./body/fromHtml";
 export { previewOf } from "./links/preview";
+export { decodeText } from "./transfer/decodeText";

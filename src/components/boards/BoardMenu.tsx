@@ -1,6 +1,13 @@
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
-import { ArrowDownIcon, ArrowUpIcon, PencilIcon, Square2StackIcon, TrashIcon } from "react-native-heroicons/outline";
+import {
+  ArrowDownIcon,
+  ArrowUpIcon,
+  ArrowUpTrayIcon,
+  PencilIcon,
+  Square2StackIcon,
+  TrashIcon,
+} from "react-native-heroicons/outline";
 
 import type { Board } from "@/domain/records";
 import { useAction, useAppDispatch, useAppSelector } from "@/hooks/store";
@@ -9,6 +16,7 @@ import { duplicateBoard, moveBoard, renameBoard, trashBoard } from "@/store/boar
 import { selectBoards, selectCurrentBoard } from "@/store/boards/selectors";
 
 import { goToCanvas } from "../navigation/goBack";
+import { BoardExport } from "../transfer";
 import { NameDialog } from "../ui/NameDialog";
 import { ProgressDialog } from "../ui/ProgressDialog";
 import { Row } from "../ui/Row";
@@ -19,7 +27,7 @@ export function BoardMenu({ board, onClose }: { board: Board; onClose: () => voi
   const isCurrent = useAppSelector(selectCurrentBoard)?.id === board.id;
   const dispatch = useAppDispatch();
   const act = useAction();
-  const [stage, setStage] = useState<"menu" | "renaming" | "duplicating">("menu");
+  const [stage, setStage] = useState<"menu" | "renaming" | "duplicating" | "exporting">("menu");
   const index = boards.findIndex(({ id }) => id === board.id);
 
   async function duplicate(): Promise<void> {
@@ -40,6 +48,7 @@ export function BoardMenu({ board, onClose }: { board: Board; onClose: () => voi
   }
 
   if (stage === "duplicating") return <ProgressDialog title={t("boards.duplicating", { name: board.name })} />;
+  if (stage === "exporting") return <BoardExport board={board} onClose={onClose} />;
   if (stage === "renaming") {
     return (
       <NameDialog
@@ -57,6 +66,7 @@ export function BoardMenu({ board, onClose }: { board: Board; onClose: () => voi
       <View>
         <Row icon={PencilIcon} label={t("common.rename")} onPress={() => setStage("renaming")} />
         <Row icon={Square2StackIcon} label={t("common.duplicate")} onPress={duplicate} />
+        <Row icon={ArrowUpTrayIcon} label={t("transfer.export.action")} onPress={() => setStage("exporting")} />
         {index > 0 && <Row icon={ArrowUpIcon} label={t("boards.moveUp")} onPress={() => moveTo(index - 1)} />}
         {index < boards.length - 1 && (
           <Row icon={ArrowDownIcon} label={t("boards.moveDown")} onPress={() => moveTo(index + 1)} />

@@ -5,6 +5,7 @@ import { DrawingLayer } from "../drawing/DrawingLayer";
 import { LinkDialog } from "../links/LinkDialog";
 import { PlaceSheet } from "../places/PlaceSheet";
 import { TagSheet } from "../tags/TagSheet";
+import { NoteExport } from "../transfer";
 import { MergeClipsSheet } from "../voice/MergeClipsSheet";
 import { VoiceRecorder } from "../voice/VoiceRecorder";
 import { BackgroundSheet } from "./BackgroundSheet";
@@ -21,7 +22,7 @@ const NOTE_SHEETS = {
   link: LinkDialog,
 };
 
-export type SheetName = keyof typeof NOTE_SHEETS | "insert" | "menu" | "background" | "tags";
+export type SheetName = keyof typeof NOTE_SHEETS | "insert" | "menu" | "background" | "tags" | "export";
 
 interface Props {
   name: SheetName;
@@ -37,6 +38,10 @@ export function EditorSheet({ name, editor, onSheet, onClose }: Props): ReactEle
   if (name === "menu") return <NoteMenu editor={editor} onSheet={onSheet} onClose={onClose} />;
   if (name === "background") return <BackgroundSheet note={note} onClose={onClose} />;
   if (name === "tags") return <TagSheet noteIds={[note.id]} onClose={onClose} />;
+  if (name === "export") {
+    const { session } = editor;
+    return <NoteExport noteId={note.id} title={session.draft.title} save={() => session.save()} onClose={onClose} />;
+  }
   const NoteSheet = NOTE_SHEETS[name];
   return <NoteSheet noteId={note.id} onClose={onClose} />;
 }

@@ -1,6 +1,13 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { ClockIcon, LockClosedIcon, LockOpenIcon, QueueListIcon, TrashIcon } from "react-native-heroicons/outline";
+import {
+  ArrowUpTrayIcon,
+  ClockIcon,
+  LockClosedIcon,
+  LockOpenIcon,
+  QueueListIcon,
+  TrashIcon,
+} from "react-native-heroicons/outline";
 
 import { useAction } from "@/hooks/store";
 import { t, titleOf } from "@/libs/i18n";
@@ -44,6 +51,7 @@ export function NoteMenu({ editor, onSheet, onClose }: Props): ReactElement {
           onPress: () => act(setLocked([id], !locked)),
         },
         { label: t("editor.mergeClips"), icon: QueueListIcon, onPress: () => onSheet("merge") },
+        { label: t("transfer.export.action"), icon: ArrowUpTrayIcon, onPress: () => onSheet("export") },
         { label: t("common.delete"), icon: TrashIcon, danger: true, onPress: remove },
       ]}
     />

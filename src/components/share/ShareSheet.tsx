@@ -2,12 +2,14 @@ import { useState, type ReactElement } from "react";
 
 import { useAction, useAppDispatch, useAppSelector } from "@/hooks/store";
 import type { SharedItem } from "@/domain/share/item";
+import { kindOf } from "@/domain/transfer/sources";
 import { useSubmit } from "@/hooks/useSubmit";
 import { t } from "@/libs/i18n";
 import { createBoard } from "@/store/boards/actions";
 import { selectBoards, selectCurrentBoard } from "@/store/boards/selectors";
 import { discardShare } from "@/store/share/actions";
 import { saveShare } from "@/store/share/save";
+import { importShared } from "@/store/transfer/actions";
 
 import { BoardChoices } from "../boards/BoardChoices";
 import { Banner } from "../ui/Banner";
@@ -39,6 +41,12 @@ export default function ShareSheet({ item, waiting }: { item: SharedItem; waitin
     >
       <SharePreview item={item} />
       {item.refusal !== "" && <Banner warning message={item.refusal} />}
+      {item.files.some(({ name }) => kindOf(name)) && (
+        <Banner
+          message={t("transfer.import.offer")}
+          action={{ label: t("transfer.import.fromShare"), onPress: () => act(importShared(item)) }}
+        />
+      )}
       {board ? (
         <BoardChoices chosen={[board.id]} onChoose={setChosenId} />
       ) : (

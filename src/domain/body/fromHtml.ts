@@ -13,7 +13,7 @@ const WINDOWS_HEADER = /^\ufeff?Version:\d\.\d\s+StartHTML:[^<]*/;
 /** A picture that the markup holds itself, and that can therefore be kept without the network. */
 export const EMBEDDED_PICTURE = /^data:image\/(png|jpeg|gif|webp);base64,[\w+/]{16}/;
 
-const hasWords = (line: Line): boolean => line.content.length > 0;
+const shows = (line: Line): boolean => line.content.length > 0 || line.item !== undefined;
 
 export function refuseIfTooLarge(html: string): void {
   if (html.length > LIMITS.pastedBytes) throw new Refusal("editor.pasteTooLarge", { max: LIMITS.pastedBytes / MB });
@@ -27,7 +27,7 @@ export function readHtml(html: string): { body: BodyNode; pictures: string[] } {
   new Parser(reader).end(html.replace(WINDOWS_HEADER, ""));
 
   const { lines } = reader.writer;
-  const blocks = nestLines(lines.slice(lines.findIndex(hasWords), lines.findLastIndex(hasWords) + 1));
+  const blocks = nestLines(lines.slice(lines.findIndex(shows), lines.findLastIndex(shows) + 1));
   const body = { type: "doc", content: blocks.length > 0 ? blocks : [{ type: "paragraph" }] };
   refuseIfTooLong(plainText(body).length);
   return { body, pictures: reader.pictures };

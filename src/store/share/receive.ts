@@ -1,6 +1,8 @@
+import { LIMITS } from "@/domain/limits";
 import { loneUrl } from "@/domain/links/address";
 import { hasContent } from "@/domain/share/item";
 import { wordsOf, type Words } from "@/domain/share/words";
+import { kindOf } from "@/domain/transfer/sources";
 import { fileFromDataUri } from "@/libs/files/dataUri";
 import type { LocalFile } from "@/libs/files/file";
 import { explain, t } from "@/libs/i18n";
@@ -9,6 +11,7 @@ import type { Incoming } from "@/libs/share/types";
 import { storeFiles } from "../attachments/attach";
 import { noticeDismissed, noticeShown } from "../feedback/slice";
 import type { AppThunk } from "../root";
+import { importRequested } from "../transfer/slice";
 import { addToInbox } from "./inbox";
 
 /**
@@ -34,11 +37,17 @@ function unpack({ files = [], ...incoming }: Incoming): {
   }
 }
 
+/** A Takeout is often larger than an attachment may be. What the web's share target could not keep has no end. */
+const canOnlyBeImported = ({ name, size }: LocalFile): boolean =>
+  kindOf(name) === "zip" && size > LIMITS.attachmentBytes && Number.isFinite(size);
+
 /** Copies something shared into the inbox. If none of it can be kept, a notice says why. */
 export const copyIn =
   (incoming: Incoming, id: string): AppThunk =>
   async (dispatch, _getState, { library }) => {
     const { words, files, refusal } = unpack(incoming);
+    if (files.some(canOnlyBeImported) && files.every(({ name }) => kindOf(name)))
+      return void dispatch(importRequested({ id, files }));
     const copied = await dispatch(storeFiles(files, (name) => dispatch(noticeShown({ text: t("media.adding", { name }) }))));
     if (files.length > 0) dispatch(noticeDismissed());
     const item = { ...words, id, files: copied.stored, refusal: `${refusal} ${copied.refusal}`.trim() };

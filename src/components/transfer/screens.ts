@@ -1,0 +1,3 @@
+export { BoardExport } from "./BoardExport";
+export { ImportFlow } from "./ImportFlow";
+export { NoteExport } from "./NoteExport";

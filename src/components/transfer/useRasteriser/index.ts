@@ -1,0 +1,1 @@
+export { useRasteriser } from "./useRasteriser";
