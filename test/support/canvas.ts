@@ -1,4 +1,7 @@
-import { randomId } from "./library";
+import { bareBundle } from "@/domain/notes/bundle";
+import { faceOf } from "@/domain/notes/face";
+
+import { aNote, randomId } from "./library";
 
 export const aFrame = (fields = {}) => ({
   id: randomId(),
@@ -30,3 +33,6 @@ export function checklist(...items) {
   }));
   return JSON.stringify({ type: "doc", content: [{ type: "taskList", content }] });
 }
+
+/** The face of a note, which holds `parts`. */
+export const aFace = (fields, parts) => faceOf({ ...bareBundle(aNote(fields)), ...parts });

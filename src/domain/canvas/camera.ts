@@ -1,17 +1,7 @@
 "worklet";
 
 import { LIMITS } from "../limits";
-import {
-  boxAround,
-  centreOf,
-  clamp,
-  encloses,
-  overlaps,
-  type BoardPoint,
-  type Box,
-  type ScreenPoint,
-  type Size,
-} from "./geometry";
+import { boxAround, centreOf, clamp, encloses, type BoardPoint, type Box, type ScreenPoint, type Size } from "./geometry";
 
 /** The board point at the centre of the view, and the zoom. */
 export interface Camera extends BoardPoint {
@@ -109,8 +99,6 @@ export function percentOf(zoom: number): string {
   return zoom < 0.0095 ? "<1%" : `${Math.round(zoom * 100)}%`;
 }
 
-/** Whether any of these shows between the bars. */
-export function showsAny(camera: Camera, view: Viewport, boxes: readonly Box[]): boolean {
-  const seen = seenBy(camera, clearPart(view));
-  return boxes.some((box) => overlaps(box, seen));
+export function seenBetweenBars(camera: Camera, view: Viewport): Box {
+  return seenBy(camera, clearPart(view));
 }

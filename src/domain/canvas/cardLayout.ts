@@ -49,6 +49,18 @@ export function insetsOf({ depth = 0, marker, task }: PreviewLine): { mark: numb
   return { mark, words: depth === 0 ? 0 : mark + (task ? CARD.lead : markWidth) };
 }
 
+/** Paragraphs that follow each other outside any list are drawn as one text. */
+function withParagraphsJoined(lines: readonly PreviewLine[]): PreviewLine[] {
+  const joined: PreviewLine[] = [];
+  for (const line of lines) {
+    const last = joined.at(-1);
+    if (last && !last.depth && !line.depth)
+      joined[joined.length - 1] = { spans: [...last.spans, { text: "\n" }, ...line.spans] };
+    else joined.push(line);
+  }
+  return joined;
+}
+
 /** A pill's words can change with the day or a renaming, so it is given a likely width and shortened to fit. */
 function pillRowsOf(face: NoteFace, room: number): CardPill[][] {
   const pills: [CardPill, number][] = [];
@@ -106,7 +118,7 @@ export function layOutCard(face: NoteFace): CardLayout {
   const lines: CardLayout["lines"] = [];
   const { fontSize, lineHeight } = TYPE.small;
   let rowsLeft = face.autoHeight ? FITTED_ROWS : Infinity;
-  for (const line of face.lines) {
+  for (const line of withParagraphsJoined(face.lines)) {
     const gap = line.task || lines.at(-1)?.line.task ? CARD.taskGap : lines.length === 0 ? 4 : 0;
     const wanted = countRows(line.spans, fontSize, room - insetsOf(line).words);
     const rows = Math.min(wanted, rowsLeft, Math.floor((spare - gap) / lineHeight));

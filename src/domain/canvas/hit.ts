@@ -8,6 +8,7 @@ import { CARD, insetsOf, layOutCard } from "./cardLayout";
 import { isCard, itemsAmong, type Arrow, type Content, type Item } from "./content";
 import { coverageFor } from "./coverage";
 import { boxAround, clamp, distance, grown, holds, type BoardPoint, type Box, type Size } from "./geometry";
+import { within } from "./nearby";
 import { cardsToMount, READABLE_ZOOM } from "./scene";
 import { bottomFirst } from "./stacking";
 import { textWidth } from "./textWidth";
@@ -69,18 +70,18 @@ export function hitAt(content: Content, point: BoardPoint, zoom: number, selecte
   );
   if (named) return { part: "body", item: named };
 
-  const card = topmost(content.faces.filter((face) => holds(face, point)));
+  const spot = { ...point, width: 0, height: 0 };
+  const card = topmost(within(content.faces, spot));
   if (card) return zoom < AIMING_ZOOM ? { part: "body", item: card } : partOfCard(card, point);
 
   const frame = content.frames.find(isAtCorner);
   if (frame) return { part: "corner", item: frame };
   if (zoom < READABLE_ZOOM) return null;
 
-  const arrow = content.arrows.find(
+  const arrow = within(content.arrows, spot).find(
     (candidate) =>
-      holds(candidate.reach, point) &&
-      (holds(grown(arrowLabelBox(candidate), 6), point) ||
-        distanceToCurve(curveBetween(candidate.from, candidate.to), point) < thumb * 0.7)
+      holds(grown(arrowLabelBox(candidate), 6), point) ||
+      distanceToCurve(curveBetween(candidate.from, candidate.to), point) < thumb * 0.7
   );
   return arrow ? { part: "arrow", arrow } : null;
 }

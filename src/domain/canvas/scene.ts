@@ -4,6 +4,7 @@ import { curveBetween, pointAlong } from "./arrows";
 import type { Arrow } from "./content";
 import type { Coverage } from "./coverage";
 import { centreOf, distance, holds, overlaps, type BoardPoint } from "./geometry";
+import { within } from "./nearby";
 import { bottomFirst } from "./stacking";
 
 /** Below this zoom words cannot be read. */
@@ -31,7 +32,7 @@ function withoutBuried(cards: readonly NoteFace[]): NoteFace[] {
 
 /** The cards to draw in full, bottom first. */
 export function cardsToMount(faces: readonly NoteFace[], { region, zoom }: Coverage): NoteFace[] {
-  const cards = faces.filter((face) => overlaps(face, region));
+  const cards = within(faces, region);
   if (cards.length <= MOST.unreadable) return cards.sort(bottomFirst);
   if (zoom < READABLE_ZOOM) return [];
   const showing = withoutBuried(cards.sort(bottomFirst));
@@ -54,8 +55,8 @@ export function framesToMount(frames: readonly Frame[], { region }: Coverage): F
 /** The arrows whose middle shows, those with a label first. */
 export function labelsToMount(arrows: readonly Arrow[], { region, zoom }: Coverage): Arrow[] {
   if (zoom < READABLE_ZOOM) return [];
-  return arrows
-    .filter(({ reach, from, to }) => overlaps(reach, region) && holds(region, pointAlong(curveBetween(from, to), 0.5)))
+  return within(arrows, region)
+    .filter(({ from, to }) => holds(region, pointAlong(curveBetween(from, to), 0.5)))
     .sort((a, b) => Number(b.label !== "") - Number(a.label !== ""))
     .slice(0, MOST.labels);
 }

@@ -1,6 +1,6 @@
 import type { NoteFace } from "../notes/face";
 import type { Coverage } from "./coverage";
-import { overlaps, type Box } from "./geometry";
+import { type Box } from "./geometry";
 
 /** However far out, a card is drawn at least this many points wide and high. */
 export const SMALLEST_MARK = 4;
@@ -18,11 +18,11 @@ export function sketchPaths<Shape extends Box>(
   const r = zoom < ROUNDED_FROM ? 0 : Math.round(12 * zoom);
 
   for (const shape of shapes) {
-    const kind = overlaps(shape, region) ? kindOf(shape) : null;
+    const kind = kindOf(shape);
     if (kind === null) continue;
     const width = Math.max(SMALLEST_MARK, 2 * r, Math.round(shape.width * zoom));
     const height = Math.max(SMALLEST_MARK, 2 * r, Math.round(shape.height * zoom));
-    const grid = width === SMALLEST_MARK ? 2 : 1;
+    const grid = width === SMALLEST_MARK ? SMALLEST_MARK : 1;
     const x = grid * Math.round(((shape.x - region.x) * zoom) / grid);
     const y = grid * Math.round(((shape.y - region.y) * zoom) / grid);
 

@@ -4,7 +4,8 @@ import { ViewfinderCircleIcon } from "react-native-heroicons/outline";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SIZE } from "@/constants/theme";
-import { showsAny } from "@/domain/canvas/camera";
+import { seenBetweenBars } from "@/domain/canvas/camera";
+import { within } from "@/domain/canvas/nearby";
 import { useAppSelector } from "@/hooks/store";
 import { usePalette } from "@/hooks/usePalette";
 import { t } from "@/libs/i18n";
@@ -20,7 +21,7 @@ export function BackToNotes({ pilot, boardId }: { pilot: Pilot; boardId: string 
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const isLost = useMemo(
-    () => resting && faces.length > 0 && !showsAny(resting, pilot.view, faces),
+    () => resting && faces.length > 0 && within(faces, seenBetweenBars(resting, pilot.view)).length === 0,
     [resting, faces, pilot.view]
   );
   if (!isLost) return null;

@@ -2,10 +2,10 @@ import { useState } from "react";
 import { useAnimatedReaction, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import type { Camera } from "@/domain/canvas/camera";
+import { seenBy, type Camera } from "@/domain/canvas/camera";
 import { coverageFor, stillCovers, type Coverage } from "@/domain/canvas/coverage";
 import type { BoardPoint } from "@/domain/canvas/geometry";
-import { originFor } from "@/domain/canvas/scene";
+import { originFor, READABLE_ZOOM } from "@/domain/canvas/scene";
 import { useStableCallback } from "@/hooks/useStableCallback";
 
 import type { Pilot } from "./useCamera";
@@ -26,7 +26,8 @@ const MOUNTS_DURING_PINCH_FROM = 0.7;
 export function useScene({ rig, view, remember }: Pilot): Scene {
   const { camera, moving } = rig;
   const [scene, setScene] = useState((): Scene => {
-    const coverage = coverageFor(camera.get(), camera.get(), view);
+    // The first frame has only what is in view. The margin follows it.
+    const coverage = { region: seenBy(camera.get(), view), zoom: camera.get().zoom };
     return { sketched: coverage, mounted: coverage, origin: originFor(coverage), restingZoom: coverage.zoom };
   });
   const covered = useSharedValue(scene.sketched);
@@ -34,7 +35,7 @@ export function useScene({ rig, view, remember }: Pilot): Scene {
   const redraw = useStableCallback((coverage: Coverage, pinching: boolean, resting: Camera | null) => {
     setScene((last) => ({
       sketched: coverage,
-      mounted: pinching && coverage.zoom < MOUNTS_DURING_PINCH_FROM ? last.mounted : coverage,
+      mounted: pinching && coverage.zoom >= READABLE_ZOOM && coverage.zoom < MOUNTS_DURING_PINCH_FROM ? last.mounted : coverage,
       origin: originFor(coverage, last.origin),
       restingZoom: resting?.zoom ?? last.restingZoom,
     }));

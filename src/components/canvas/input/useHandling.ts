@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type RefObject } from "react";
+import { useEffect, useRef, useState } from "react";
 
 import { doubleTapZoom, toBoard } from "@/domain/canvas/camera";
 import { distance, type BoardPoint, type ScreenPoint } from "@/domain/canvas/geometry";
@@ -18,12 +18,13 @@ import { dragFrom, finishDrag, type Drag } from "./drag";
 import { choose, openMenuOf } from "./intents";
 
 /** What a key or a mouse button that is held makes of a press. */
-export type Modifier = "pan" | "select" | null;
+export type Modifier = "pan" | "select";
+export type SignalListener = (signal: Signal, modifier?: Modifier) => void;
 
 interface Press {
   point: BoardPoint;
   hit: Hit | null;
-  modifier: Modifier;
+  modifier?: Modifier;
   /** Whether what was hit is dragged without being held first. */
   follows: boolean;
   isSecondTap: boolean;
@@ -35,10 +36,7 @@ const HOLD_MS = 480;
 const DOUBLE_TAP = { ms: 300, reach: 40 };
 
 /** Gives the rig's signals their meaning on the board. */
-export function useHandling(
-  pilot: Pilot,
-  modifier: RefObject<Modifier>
-): { drag: Drag | null; onSignal: (signal: Signal) => void } {
+export function useHandling(pilot: Pilot): { drag: Drag | null; onSignal: SignalListener } {
   const { rig, view } = pilot;
   const store = useAppStore();
   const dispatch = useAppDispatch();
@@ -50,19 +48,19 @@ export function useHandling(
 
   useEffect(() => () => clearTimeout(timer.current), []);
 
-  function onPress(at: ScreenPoint, time: number): void {
+  function onPress(at: ScreenPoint, time: number, modifier?: Modifier): void {
     const state = store.getState();
     const camera = rig.camera.get();
     const point = toBoard(camera, view, at);
-    const hit = modifier.current === "pan" ? null : hitAt(selectContent(state), point, camera.zoom, selectMarked(state));
-    const boxes = modifier.current ? modifier.current === "select" : selectSelection(state) !== null;
+    const hit = modifier === "pan" ? null : hitAt(selectContent(state), point, camera.zoom, selectMarked(state));
+    const boxes = modifier ? modifier === "select" : selectSelection(state) !== null;
     const follows =
       hit?.item !== undefined && (selectMarked(state).has(hit.item.id) || !needsHold(hit, selectContent(state), camera, view));
     rig.grab.set(follows || boxes ? "thing" : "view");
 
     const first = lastTap.current;
     const isSecondTap = first !== null && time - first.time < DOUBLE_TAP.ms && distance(first.at, at) < DOUBLE_TAP.reach;
-    const press = { point, hit, modifier: modifier.current, follows, isSecondTap };
+    const press = { point, hit, modifier, follows, isSecondTap };
     pressed.current = press;
     lastTap.current = null;
     timer.current = setTimeout(() => {
@@ -104,13 +102,13 @@ export function useHandling(
     setDrag(begun);
   }
 
-  const onSignal = useStableCallback((signal: Signal) => {
+  const onSignal = useStableCallback((signal: Signal, modifier?: Modifier) => {
     const press = pressed.current;
     clearTimeout(timer.current);
     pressed.current = null;
     if (press?.drag) setDrag(null);
 
-    if (signal.kind === "press") onPress(signal.at, signal.time);
+    if (signal.kind === "press") onPress(signal.at, signal.time, modifier);
     else if (signal.kind === "tap" && press) onTap(press, signal.at, signal.time);
     else if (signal.kind === "lift" && press) onLift(press);
     else if (signal.kind === "drop" && press?.drag) void act(finishDrag(press.drag, signal.by));

@@ -6,8 +6,9 @@ import { Path, type PathProps } from "react-native-svg";
 import { FONT } from "@/constants/theme";
 import { arrowPath, curveBetween } from "@/domain/canvas/arrows";
 import type { Arrow, Item } from "@/domain/canvas/content";
-import { overlaps, shifted, type BoardPoint, type Box } from "@/domain/canvas/geometry";
+import { shifted, type BoardPoint, type Box } from "@/domain/canvas/geometry";
 import { ARROW_LABEL, arrowLabelBox } from "@/domain/canvas/hit";
+import { within } from "@/domain/canvas/nearby";
 import { labelsToMount } from "@/domain/canvas/scene";
 import { usePalette } from "@/hooks/usePalette";
 import { t } from "@/libs/i18n";
@@ -57,8 +58,7 @@ export function Arrows({ arrows, scene }: Props): ReactElement | null {
   const { sketched, mounted, origin } = scene;
   const path = useMemo(
     () =>
-      arrows
-        .filter(({ reach }) => overlaps(reach, sketched.region))
+      within(arrows, sketched.region)
         .map(({ from, to }) => arrowPath(curveBetween(from, to), sketched.region, sketched.zoom))
         .join(""),
     [arrows, sketched]

@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from "react";
 import { Path } from "react-native-svg";
 
 import { paperColor } from "@/constants/noteColors";
+import { within } from "@/domain/canvas/nearby";
 import { cardsToMount, densityAt, READABLE_ZOOM } from "@/domain/canvas/scene";
 import { paperOf, sketchPaths, SMALLEST_MARK } from "@/domain/canvas/sketch";
 import type { NoteFace } from "@/domain/notes/face";
@@ -34,13 +35,14 @@ export function Cards({ faces, scene, marked, absent, lifted = false }: Props): 
   const mounted = useMemo(() => cardsToMount(faces, scene.mounted), [faces, scene.mounted]);
 
   const paths = useMemo(() => {
+    const near = within(faces, sketched.region);
     const inFull = new Set(mounted.filter(({ height }) => height * sketched.zoom >= SMALLEST_MARK));
     const shows = (face: NoteFace): boolean => !inFull.has(face) && !absent?.has(face.id);
     const isRinged = (face: NoteFace): boolean =>
       marked.has(face.id) && !absent?.has(face.id) && (sketched.zoom < READABLE_ZOOM || shows(face));
     return {
-      papers: [...sketchPaths(faces, sketched, (face) => (shows(face) ? (isDimmed?.(face) ? "dimmed" : paperOf(face)) : null))],
-      rings: marked.size > 0 ? sketchPaths(faces, sketched, (face) => (isRinged(face) ? "ring" : null)).get("ring") : undefined,
+      papers: [...sketchPaths(near, sketched, (face) => (shows(face) ? (isDimmed?.(face) ? "dimmed" : paperOf(face)) : null))],
+      rings: marked.size > 0 ? sketchPaths(near, sketched, (face) => (isRinged(face) ? "ring" : null)).get("ring") : undefined,
     };
   }, [faces, mounted, sketched, marked, absent, isDimmed]);
 

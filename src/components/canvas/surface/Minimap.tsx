@@ -1,6 +1,6 @@
 import { memo, useMemo, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, { useAnimatedReaction, useAnimatedStyle } from "react-native-reanimated";
+import Animated, { useAnimatedReaction, useAnimatedStyle, useDerivedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Svg, { Path } from "react-native-svg";
 import { scheduleOnRN } from "react-native-worklets";
@@ -31,10 +31,10 @@ const Chart = memo(function Chart({ pilot, faces, bounds }: Mapped & { pilot: Pi
   const { camera, zoom } = pilot.rig;
   const { text, surface } = usePalette();
   const map = useMemo(() => mapOf(bounds), [bounds]);
-  const placed = useAnimatedStyle(() => {
-    const { x, y } = windowOn(map, seenBy(camera.get(), view));
-    return { transform: [{ translateX: x }, { translateY: y }] };
-  });
+  // On a large board the outline moves by a whole point on few frames, and is restyled only on those.
+  const left = useDerivedValue(() => windowOn(map, seenBy(camera.get(), view)).x);
+  const top = useDerivedValue(() => windowOn(map, seenBy(camera.get(), view)).y);
+  const placed = useAnimatedStyle(() => ({ transform: [{ translateX: left.get() }, { translateY: top.get() }] }));
   const sized = useAnimatedStyle(() => {
     const { width, height } = windowOn(map, seenBy({ x: 0, y: 0, zoom: zoom.get() }, view));
     return { width, height };

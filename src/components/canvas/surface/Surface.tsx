@@ -1,6 +1,5 @@
-import { memo, useMemo, useRef, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import { GestureDetector } from "react-native-gesture-handler";
+import { memo, useMemo, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
 import { useAppSelector } from "@/hooks/store";
 import { t } from "@/libs/i18n";
@@ -11,9 +10,8 @@ import type { Pilot } from "../camera/useCamera";
 import { useScene } from "../camera/useScene";
 import { inBrowser } from "../inBrowser";
 import type { Drag } from "../input/drag";
+import { Glass } from "../input/Glass";
 import { useHandling } from "../input/useHandling";
-import { useMouse } from "../input/useMouse";
-import { useTouches } from "../input/useTouches";
 import { Arrows } from "./Arrows";
 import { Cards } from "./Cards";
 import { Dots } from "./Dots";
@@ -55,21 +53,30 @@ function Board({ pilot, drag }: { pilot: Pilot; drag: Drag | null }): ReactEleme
 
 /** The board under glass. One view takes every touch, as Android drops those that fall outside a parent's bounds. */
 export const Surface = memo(function Surface({ pilot }: { pilot: Pilot }): ReactElement {
-  const surface = useRef<View>(null);
-  const { drag, onSignal } = useHandling(pilot, useMouse(surface, pilot));
+  const { drag, onSignal } = useHandling(pilot);
   return (
-    <GestureDetector gesture={useTouches(pilot, onSignal)}>
-      <View ref={surface} role="group" aria-label={t("canvas.name")} collapsable={false} style={styles.surface}>
-        <Dots pilot={pilot} />
-        <Board pilot={pilot} drag={drag} />
-        {drag?.kind === "box" && <SelectionBox pilot={pilot} from={drag.from} />}
-        <Minimap pilot={pilot} />
-      </View>
-    </GestureDetector>
+    <Glass pilot={pilot} onSignal={onSignal} role="group" aria-label={t("canvas.name")} style={styles.surface}>
+      <Dots pilot={pilot} />
+      <Board pilot={pilot} drag={drag} />
+      {drag?.kind === "box" && <SelectionBox pilot={pilot} from={drag.from} />}
+      <Minimap pilot={pilot} />
+    </Glass>
   );
 });
 
 const styles = StyleSheet.create({
   // A browser scrolls what is only hidden, when a card outside the view takes the focus.
-  surface: { position: "absolute", inset: 0, overflow: "hidden", ...inBrowser({ overflow: "clip", cursor: "grab" }) },
+  surface: {
+    position: "absolute",
+    inset: 0,
+    overflow: "hidden",
+    ...inBrowser({
+      overflow: "clip",
+      contain: "strict",
+      cursor: "grab",
+      touchAction: "none",
+      userSelect: "none",
+      WebkitTouchCallout: "none",
+    }),
+  },
 });

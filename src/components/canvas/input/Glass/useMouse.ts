@@ -1,4 +1,4 @@
-import { useEffect, useRef, type RefObject } from "react";
+import { useEffect, type RefObject } from "react";
 import type { View } from "react-native";
 
 import { panned, toBoard, zoomedAbout } from "@/domain/canvas/camera";
@@ -13,7 +13,6 @@ import { nudge } from "../../camera/rig";
 import type { Pilot } from "../../camera/useCamera";
 import { choose, openMenuOf } from "../intents";
 import { TARGET_PREFIX } from "../target";
-import type { Modifier } from "../useHandling";
 
 const LINE_HEIGHT = 32;
 
@@ -24,9 +23,8 @@ function targetOf({ target }: Event): string[] {
     : [];
 }
 
-/** What a browser adds to touch: the wheel and trackpad, the other mouse buttons, held keys, and keyboard focus. */
-export function useMouse(surface: RefObject<View | null>, pilot: Pilot): RefObject<Modifier> {
-  const modifier = useRef<Modifier>(null);
+/** What a browser adds to touch: the wheel and trackpad, the right button, and keyboard focus. */
+export function useMouse(surface: RefObject<View | null>, pilot: Pilot): void {
   const store = useAppStore();
   const dispatch = useAppDispatch();
   const act = useAction();
@@ -38,28 +36,18 @@ export function useMouse(surface: RefObject<View | null>, pilot: Pilot): RefObje
     const { signal } = listening;
     const on = <Name extends keyof HTMLElementEventMap>(
       name: Name,
-      listener: (event: HTMLElementEventMap[Name]) => void,
-      capture = false
-    ): void => element.addEventListener(name, listener, { signal, capture, passive: false });
+      listener: (event: HTMLElementEventMap[Name]) => void
+    ): void => element.addEventListener(name, listener, { signal, passive: false });
     const placeOf = ({ clientX, clientY }: MouseEvent): ScreenPoint => {
       const { left, top } = element.getBoundingClientRect();
       return { x: clientX - left, y: clientY - top };
     };
 
-    let spaceHeld = false;
-    window.addEventListener("keydown", ({ code }) => (spaceHeld ||= code === "Space"), { signal, capture: true });
-    for (const name of ["keyup", "blur"]) window.addEventListener(name, () => (spaceHeld = false), { signal });
-
-    const notePress = (event: PointerEvent): void => {
-      if (event.button > 1 || event.ctrlKey) event.stopImmediatePropagation();
-      modifier.current = spaceHeld || event.button === 1 ? "pan" : event.shiftKey || event.metaKey ? "select" : null;
-    };
-    on("pointerdown", notePress, true);
-
-    // The gesture library ties a pointer to the card that it landed on, which may be unmounted before it lifts.
-    const keepPointer = ({ target, pointerId }: PointerEvent): unknown =>
-      element.contains(target as Node) && element.setPointerCapture(pointerId);
-    window.addEventListener("pointerdown", keepPointer, { signal });
+    // A card that took the focus from a click would open at the next Space, which is meant to pan.
+    on("mousedown", (event) => {
+      event.preventDefault();
+      if (document.activeElement instanceof HTMLElement) document.activeElement.blur();
+    });
 
     // A click would follow the touch, on whatever the touch has just opened.
     on("touchend", (event) => event.cancelable && event.preventDefault());
@@ -85,9 +73,6 @@ export function useMouse(surface: RefObject<View | null>, pilot: Pilot): RefObje
       else dispatch(menuSet({ kind: "board", at }));
     });
 
-    // The gesture library would turn these keys into a touch on whatever lies at the focused item's centre.
-    on("keydown", (event) => ["Enter", " "].includes(event.key) && event.stopPropagation(), true);
-
     // Only a key or a screen reader clicks an item: a pointer's click goes to the surface, which holds it.
     on("click", (event) => {
       const [id, task] = targetOf(event);
@@ -103,6 +88,4 @@ export function useMouse(surface: RefObject<View | null>, pilot: Pilot): RefObje
 
     return () => listening.abort();
   }, [surface, pilot, store, dispatch, act]);
-
-  return modifier;
 }

@@ -1,0 +1,1 @@
+export { Glass } from "./Glass";

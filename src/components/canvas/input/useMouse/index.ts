@@ -1,1 +1,0 @@
-export { useMouse } from "./useMouse";
