@@ -22,7 +22,9 @@ export const deleteAccount = callable<"deleteAccount">(
     for (const owned of [passkeys, purchases]) {
       for (const { ref } of (await owned.where("uid", "==", uid).get()).docs) batch.delete(ref);
     }
-    await auth.deleteUser(uid);
+    await auth.deleteUser(uid).catch((error: { code?: string }) => {
+      if (error.code !== "auth/user-not-found") throw error;
+    });
     await batch.commit();
   },
   { timeoutSeconds: 540 }

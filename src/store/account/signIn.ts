@@ -1,13 +1,12 @@
 import type { Grant, SentCode, TypedCode } from "@/domain/account/contract";
 import { Refusal } from "@/domain/refusal";
-import { lockedNoteIds } from "@/libs/database/faces";
 import { deviceRegion } from "@/libs/device";
 import { explain, t } from "@/libs/i18n";
 import { presentPasskey } from "@/libs/passkeys";
 
 import { noticeShown } from "../feedback/slice";
-import { passLockGate } from "../lock/gate";
 import type { AppThunk } from "../root";
+import { passGateIfAnyLocked } from "./lockedNotes";
 import { restoreAccount } from "./saved";
 import { callServer, openServer } from "./server";
 import { setAccount } from "./session";
@@ -27,10 +26,10 @@ const signInStep =
 /** An account can reset the passcode, so whoever holds the device must not open its locked notes with one of their own. */
 const guardLockedNotes =
   (uid: string): AppThunk =>
-  async (dispatch, getState, { library }) => {
+  async (dispatch, getState) => {
     await dispatch(restoreAccount());
-    if (uid === selectLastUid(getState()) || (await library.read(lockedNoteIds)).length === 0) return;
-    if (!(await dispatch(passLockGate()))) throw new Refusal("account.lockedNotes");
+    if (uid === selectLastUid(getState())) return;
+    if (!(await dispatch(passGateIfAnyLocked()))) throw new Refusal("account.lockedNotes");
   };
 
 const enter =

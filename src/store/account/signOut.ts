@@ -1,9 +1,11 @@
 import type { TypedCode } from "@/domain/account/contract";
+import { Refusal } from "@/domain/refusal";
 import { t } from "@/libs/i18n";
 
 import { noticeShown } from "../feedback/slice";
 import type { AppThunk } from "../root";
 import { leaveAccount } from "../sync/account";
+import { syncNow } from "../sync/link";
 import { callServer, openServer } from "./server";
 import { setAccount } from "./session";
 import { signInProblemSet } from "./slice";
@@ -31,6 +33,8 @@ export const signOut =
 export const deleteAccount =
   (typed: TypedCode, notes: NotesChoice): AppThunk =>
   async (dispatch) => {
+    // What has not arrived here yet would go with the account.
+    if (notes === "keep" && !(await dispatch(syncNow()))) throw new Refusal("account.delete.notAllHere");
     await dispatch(callServer("deleteAccount", typed));
     await dispatch(endSession(notes, { deleted: true }));
     // This device hears of the deletion like any other, but here it is no surprise.

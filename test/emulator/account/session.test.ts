@@ -3,6 +3,7 @@ import { expect, onTestFinished, test, vi } from "vitest";
 
 import { call } from "@/libs/firebase/account";
 import { explain } from "@/libs/i18n";
+import { addPasskey } from "@/store/account/passkeys";
 import { callServer } from "@/store/account/server";
 import { currentSession, whileSignedIn } from "@/store/account/session";
 import { requestSignInCode } from "@/store/account/signIn";
@@ -11,8 +12,9 @@ import { selectAccount, selectSignInProblem } from "@/store/account/slice";
 import { watchAccount } from "@/store/account/watch";
 import { selectLockPrompt } from "@/store/lock/slice";
 
+import { create } from "../../fakes/packages/react-native-passkeys";
 import { anotherCode, withCode } from "../../support/codes";
-import { aBoard, aNote } from "../../support/library";
+import { aBoard, aNote, saveRecords } from "../../support/library";
 import { cloudApp, newAddress, PATIENTLY, signedInCloud, signIn } from "../support/account";
 import { outcomeOf, server } from "../support/server";
 
@@ -98,6 +100,19 @@ test("locked notes join a new account only through the Lock Gate, and their own 
   expect((await signInAtGate(true)).account.address).toBe(address);
   await app.dispatch(signOut("keep"));
   expect((await signIn(app, address)).account.address).toBe(address);
+});
+
+test("with locked notes, a passkey is made only through the Lock Gate", async () => {
+  const app = await cloudApp();
+  await signIn(app);
+  await saveRecords(app.library, oneNote({ locked: true }));
+  create.mockResolvedValue(null);
+  for (const passed of [false, true]) {
+    const adding = app.dispatch(addPasskey());
+    (await vi.waitUntil(() => selectLockPrompt(app.state()), PATIENTLY)).settle(passed);
+    await adding;
+    expect(create).toHaveBeenCalledTimes(Number(passed));
+  }
 });
 
 test("deleting an account needs a fresh code, empties the server and signs out the other devices", async () => {

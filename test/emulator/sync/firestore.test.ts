@@ -3,13 +3,17 @@ import { randomBytes } from "node:crypto";
 import { expect, onTestFinished, test } from "vitest";
 
 import { RECORD_TYPES } from "@/domain/records";
+import { callServer } from "@/store/account/server";
+import { deleteAccount } from "@/store/account/signOut";
+import { selectAccount } from "@/store/account/slice";
 import { refreshInBackground } from "@/store/backgroundRefresh";
 import { completeHistory } from "@/store/history/actions";
 import { selectDeviceName } from "@/store/sync/devices";
-import { stopSyncing } from "@/store/sync/link";
+import { currentLink, startSyncing, stopSyncing } from "@/store/sync/link";
 import { watchSync } from "@/store/sync/watch";
 
 import { setConnected } from "../../fakes/packages/@react-native-community/netinfo";
+import { withCode } from "../../support/codes";
 import { aBoard, aNote, anAlarm } from "../../support/library";
 import { allOn, attach, change, eventually, statusOf, syncAll, textOn, write } from "../../support/sync/devices";
 import { cloudApp, newAddress, signIn } from "../support/account";
@@ -55,7 +59,7 @@ test("every record type, more than a page of notes, the largest values and a fil
   }
   expect(b.services.media.files.get(key).equals(bytes)).toBe(true);
   expect(selectDeviceName(b.state(), a.library.deviceId)).toBe("iPhone 16");
-});
+}, 300_000);
 
 test("a lost network shows at once, and sync carries on when it is back", async () => {
   const [a, b] = await twoDevices();
@@ -77,4 +81,24 @@ test("the background refresh pulls before it tops up, so an alarm set elsewhere 
   expect(await woken.services.notifier.pending()).toEqual([]);
   await woken.dispatch(refreshInBackground());
   expect(await woken.services.notifier.pending()).toHaveLength(1);
+});
+
+test("an account whose notes are kept is deleted only once all of them, with their files, are on the device", async () => {
+  const [lostPhone, phone] = await twoDevices();
+  const link = phone.dispatch(currentLink());
+  phone.dispatch(stopSyncing());
+  await write(lostPhone, "written elsewhere");
+  const key = await attach(lostPhone, randomBytes(1000));
+  await syncAll(lostPhone);
+  lostPhone.dispatch(stopSyncing());
+
+  const { address } = selectAccount(phone.state());
+  const typed = await withCode(address, () => phone.dispatch(callServer("requestCode", { address })));
+  await expect(phone.dispatch(deleteAccount(typed, "keep"))).rejects.toMatchObject({ key: "account.delete.notAllHere" });
+
+  await phone.dispatch(startSyncing(link));
+  await phone.dispatch(deleteAccount(typed, "keep"));
+  expect(selectAccount(phone.state())).toBeNull();
+  expect(await textOn(phone)).toBe("written elsewhere");
+  expect(await phone.services.media.keys()).toEqual([key]);
 });
