@@ -8,10 +8,11 @@ const dropZipImports = () => ({
 });
 
 module.exports = (api) => {
-  api.cache(true);
+  const web = api.caller((caller) => caller?.platform === "web");
   return {
-    presets: ["babel-preset-expo"],
-    plugins: [dropZipImports],
+    presets: [["babel-preset-expo", { worklets: false, reanimated: false }]],
+    // A browser runs worklets as plain functions, and needs no second copy of their code.
+    plugins: [dropZipImports, ["react-native-worklets/plugin", { omitNativeOnlyData: web, substituteWebPlatformChecks: web }]],
     env: { production: { plugins: ["react-native-paper/babel"] } },
   };
 };
