@@ -24,6 +24,7 @@ const RAIL_ROUTES = ["boards", "favourites", "tags", "places", "trash"];
 const NOTE_ROUTE = {
   animation: "none",
   gestureEnabled: false,
+  contentStyle: { backgroundColor: "transparent" },
   presentation: Platform.OS === "ios" ? "card" : "transparentModal",
 } as const;
 

@@ -42,8 +42,9 @@ export class PageLink {
   }
 
   focus(how: FocusOptions = {}): void {
-    this.send({ type: "focus", ...how });
+    // Android raises the keyboard only for a page whose frame has the focus already.
     if (this.ready) this.port?.focus();
+    this.send({ type: "focus", ...how });
   }
 
   /** Resolves once the page has acted on all that was sent, and all that it had to say has arrived. */

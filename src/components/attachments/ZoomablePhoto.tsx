@@ -1,6 +1,6 @@
 import { Image } from "expo-image";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
@@ -8,6 +8,8 @@ import { scheduleOnRN } from "react-native-worklets";
 const ZOOM = { tapped: 3, most: 10 };
 const SWIPE_DISTANCE = 60;
 const WHOLE = { x: 0, y: 0, scale: 1 };
+/** Android ends the app rather than draw a bitmap of over 25 megapixels, so there a photo is decoded at twice the frame's size. */
+const DOWNSCALED = Platform.OS === "android";
 
 type Pose = typeof WHOLE;
 
@@ -80,10 +82,10 @@ export function ZoomablePhoto({ label, uri, onError, onSwipe }: Props): ReactEle
             source={uri}
             accessibilityLabel={label}
             contentFit="contain"
-            allowDownscaling={false}
+            allowDownscaling={DOWNSCALED}
             cachePolicy="none"
             onError={onError}
-            style={styles.photo}
+            style={[styles.photo, DOWNSCALED && styles.doubled]}
           />
         </Animated.View>
       </View>
@@ -94,4 +96,5 @@ export function ZoomablePhoto({ label, uri, onError, onSwipe }: Props): ReactEle
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: "hidden" },
   photo: { flex: 1, pointerEvents: "none" },
+  doubled: { position: "absolute", inset: "-50%", transform: [{ scale: 0.5 }] },
 });

@@ -75,6 +75,9 @@ export function NoteScroll({ page, noteId, shown, covered, above, below }: Props
       ref={scroll}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
+      // Android would scroll the whole frame into view at the first tap, and may crash when it stretches a WebView.
+      scrollsChildToFocus={false}
+      overScrollMode="never"
       showsVerticalScrollIndicator={!scrolls}
       scrollEventThrottle={32}
       onScroll={({ nativeEvent }) => (place.current.offset = nativeEvent.contentOffset.y)}

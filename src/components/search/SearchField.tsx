@@ -5,6 +5,7 @@ import { MagnifyingGlassIcon, XMarkIcon } from "react-native-heroicons/outline";
 
 import { RADIUS, SIZE, SPACE, TYPE } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
+import { useTypedText } from "@/hooks/useTypedText";
 import { t } from "@/libs/i18n";
 
 import { Icon } from "../ui/icons";
@@ -41,6 +42,7 @@ export function SearchField({ label, style, onFocus, ...props }: Props): ReactEl
       <Icon glyph={MagnifyingGlassIcon} size={ICON} color={focused || props.value ? palette.text : palette.muted} />
       <TextInput
         {...props}
+        {...useTypedText(props)}
         ref={input}
         aria-label={label}
         placeholder={label}

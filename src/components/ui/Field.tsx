@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View, type StyleProp, type TextInputProps, type 
 
 import { RADIUS, SPACE, TYPE } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
+import { useTypedText } from "@/hooks/useTypedText";
 
 import { ErrorText } from "./ErrorText";
 import { Text } from "./Text";
@@ -40,6 +41,7 @@ export function Field({ label, error, style, onFocus, onBlur, ...props }: Props)
           placeholderTextColor={palette.muted}
           cursorColor={palette.accent}
           {...props}
+          {...useTypedText(props)}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);
