@@ -2,7 +2,7 @@
 import { existsSync, readFileSync, rmSync } from "node:fs";
 import path from "node:path";
 
-import { buildDevWeb, buildPhones, buildWeb } from "./lib/bundles.mjs";
+import { buildDevWeb, buildFunctions, buildPhones, buildWeb } from "./lib/bundles.mjs";
 import { startEmulators } from "./lib/emulators.mjs";
 import { attempt, ROOT } from "./lib/shell.mjs";
 import { findChromium, MissingTool } from "./lib/tools.mjs";
@@ -26,7 +26,7 @@ const emulators = async () => (stopEmulators ??= await startEmulators());
 
 const SUITES = {
   unit: { runner: vitest, needs: [] },
-  release: { runner: vitest, needs: [buildWeb, buildPhones] },
+  release: { runner: vitest, needs: [buildWeb, buildPhones, buildFunctions] },
   browser: { runner: playwright, needs: [findChromium, buildWeb] },
   emulator: { runner: vitest, needs: [emulators] },
   cloud: { runner: playwright, needs: [findChromium, buildDevWeb, emulators] },

@@ -36,3 +36,9 @@ export function buildPhones() {
   const bytecode = process.platform === "linux" && process.arch === "arm64" ? ["--no-bytecode"] : [];
   return exportBundle(".build/phones", ["--platform", "ios", "--platform", "android", ...bytecode], {});
 }
+
+export async function buildFunctions() {
+  await run("node", ["scripts/setup.mjs", "functions"]);
+  const inputs = ["src", "tsconfig.json", "package-lock.json"].map((input) => `functions/${input}`);
+  await whenChanged({ inputs, output: "functions/lib" }, () => run("npm", ["--prefix", "functions", "run", "-s", "build"]));
+}
