@@ -1,7 +1,7 @@
 import { maxBy } from "es-toolkit/array";
 
 import { freeSpot } from "@/domain/canvas/freeSpot";
-import { centreOf, type BoardPoint, type Size } from "@/domain/canvas/geometry";
+import { centreOf, type BoardPoint, type Box, type Size } from "@/domain/canvas/geometry";
 import { aboveAll } from "@/domain/canvas/stacking";
 import type { Transaction } from "@/libs/database";
 import { readCardBoxes } from "@/libs/database/cardBoxes";
@@ -21,7 +21,9 @@ export async function roomOnBoard(
   const placed = [...tx.changes.values()].flatMap(({ type, after }) =>
     type === "notes" && after?.boardId === boardId && after.deletedAt === null ? [after] : []
   );
-  const cards = isInStore ? openBoard.faces : [...(await readCardBoxes(tx, boardId)), ...placed];
+  const cards: readonly (Box & { z: number })[] = isInStore
+    ? openBoard.faces
+    : [...(await readCardBoxes(tx, boardId)), ...placed];
   const latest = maxBy(cards, ({ z }) => z);
   const near = centre ?? device.viewports[boardId] ?? (latest ? centreOf(latest) : { x: 0, y: 0 });
   return { ...freeSpot(cards, near, size), z: aboveAll(cards) };
