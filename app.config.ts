@@ -63,7 +63,8 @@ const config: ExpoConfig = {
         locationAlwaysAndWhenInUsePermission:
           "Corkbell rings a note when you arrive at or leave its place, also while the app is closed. Where you go stays on this device.",
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // App Store validation requires this string because expo-location links Core Motion. It is never displayed.
+        motionUsagePermission: "Corkbell does not read your motion or fitness activity.",
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: false,
@@ -100,7 +101,7 @@ const config: ExpoConfig = {
         android: { enabled: true, singleShareMimeTypes: ["*/*"], multipleShareMimeTypes: ["*/*"] },
       },
     ],
-    "./scripts/plugins/withShareOnce.js",
+    "./scripts/plugins/withShareIntents.js",
     ["expo-local-authentication", { faceIDPermission: "Corkbell uses Face ID to open your locked notes." }],
   ],
   extra: { hasAndroidMapKey: Boolean(androidMapKey) },

@@ -48,6 +48,11 @@ test("Android asks for what the code needs and nothing else", () => {
   expect(manifest).toContain('android:scheme="corkbell"');
 });
 
+test("MainActivity normalizes the share intent in onCreate and onNewIntent", () => {
+  const activity = read("android/app/src/main/java/app/corkbell/MainActivity.kt");
+  expect(all(activity, /markTextFile\(intent\)[^}]*super\.(\w+)/g)).toEqual(["onCreate", "onNewIntent"]);
+});
+
 test("iOS explains each permission in Corkbell's own words, and has its background modes and share extension", () => {
   const info = read("ios/Corkbell/Info.plist");
   const permissions = [
@@ -58,6 +63,7 @@ test("iOS explains each permission in Corkbell's own words, and has its backgrou
     "LocationAlwaysAndWhenInUse",
     "LocationWhenInUse",
     "Microphone",
+    "Motion",
     "PhotoLibrary",
   ];
   expect(all(info, /<key>NS(\w+)UsageDescription</g)).toEqual(permissions);

@@ -6,7 +6,8 @@ import type { Player, PlayerEvents } from "./types";
 
 export async function openPlayer(file: LocalFile, { onChange, onEnd, onError }: PlayerEvents): Promise<Player> {
   await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: "doNotMix" });
-  const player = createAudioPlayer({ uri: (await addressOf(file)).uri }, { updateInterval: 100 });
+  const { uri, release } = await addressOf(file);
+  const player = createAudioPlayer({ uri }, { updateInterval: 100 });
   const subscription = player.addListener(
     "playbackStatusUpdate",
     ({ error, didJustFinish, playing, currentTime, isLoaded }) => {
@@ -23,6 +24,7 @@ export async function openPlayer(file: LocalFile, { onChange, onEnd, onError }: 
       subscription.remove();
       player.pause();
       player.release();
+      release();
     },
   };
 }

@@ -1,5 +1,6 @@
 import {
   AudioModule,
+  getRecordingPermissionsAsync,
   RecordingPresets,
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
@@ -14,6 +15,7 @@ import { levelOfDecibels } from "@/domain/voice/levels";
 
 import type { LocalFile } from "../files/file";
 import { fileFromUri } from "../files/phoneFile";
+import { ensurePermission } from "../permissions";
 import type { Recording } from "./types";
 
 const OPTIONS: RecordingOptions = {
@@ -32,7 +34,8 @@ export async function eraseTrace(trace: string): Promise<void> {
 }
 
 export async function startRecording(): Promise<Recording> {
-  if (!(await requestRecordingPermissionsAsync()).granted) throw new Refusal("media.voice.denied");
+  if (!(await ensurePermission(getRecordingPermissionsAsync, requestRecordingPermissionsAsync)))
+    throw new Refusal("media.voice.denied");
   await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true, interruptionMode: "doNotMix" });
   const recorder = new AudioModule.AudioRecorder(OPTIONS);
   await recorder.prepareToRecordAsync(OPTIONS);

@@ -5,6 +5,7 @@ import { instantOf } from "@/domain/alarms/wall";
 import { EVENT_MINUTES, type EventRule } from "@/domain/calendar/events";
 import { Refusal } from "@/domain/refusal";
 
+import { ensurePermission } from "../permissions";
 import type { ExternalCalendar } from "./types";
 
 async function usualCalendar(): Promise<Calendar.ExpoCalendar> {
@@ -29,7 +30,8 @@ export const externalCalendar = (): ExternalCalendar => ({
   knowsMonthEnds: Platform.OS === "ios",
   hasAccess: async () => (await Calendar.getCalendarPermissions()).granted,
   async requestAccess() {
-    if (!(await Calendar.requestCalendarPermissions()).granted) throw new Refusal("alarms.external.denied");
+    if (!(await ensurePermission(Calendar.getCalendarPermissions, Calendar.requestCalendarPermissions)))
+      throw new Refusal("alarms.external.denied");
     await usualCalendar();
   },
   async add({ title, body, start, rule }) {
@@ -43,9 +45,11 @@ export const externalCalendar = (): ExternalCalendar => ({
     });
     return event.id;
   },
-  async remove(eventId) {
+  async remove(eventId, { title }) {
     // The user may have deleted it already.
     const event = await Calendar.ExpoCalendarEvent.get(eventId).catch(() => undefined);
+    // On Android `eventId` is a row id, which can refer to another event after app data is restored on a new device.
+    if (Platform.OS === "android" && event?.title !== title) return;
     // Unless told otherwise, iOS deletes only a series' first occurrence.
     await (Platform.OS === "ios" ? event?.getOccurrenceSync({ futureEvents: true }) : event)?.delete();
   },

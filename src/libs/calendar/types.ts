@@ -13,7 +13,7 @@ interface DeviceCalendar {
   requestAccess(): Promise<void>;
   /** Gives the new event's id. */
   add(event: WordedEvent): Promise<string>;
-  remove(eventId: string): Promise<void>;
+  remove(eventId: string, added: WordedEvent): Promise<void>;
 }
 
 /** One that can only be handed a file. */

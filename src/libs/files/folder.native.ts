@@ -20,10 +20,12 @@ async function fillFile(file: File, fill: Fill): Promise<void> {
 
 export function openFolder(place: "document" | "cache", folderName: string): Folder {
   const folder = (): Directory => new Directory(Paths[place], folderName);
+  // expo-file-system does not percent-encode brackets in `name`, and Android rejects such a URI.
+  const getFile = (name: string): File => new File(`${folder().uri}/${encodeURIComponent(name)}`);
   return {
     async write(name, fill) {
-      const draft = new File(folder(), `${name}.${++drafts}.draft`);
-      const target = new File(folder(), name);
+      const draft = getFile(`${name}.${++drafts}.draft`);
+      const target = getFile(name);
       try {
         await fillFile(draft, fill);
         await draft.move(target, { overwrite: true });
@@ -34,11 +36,11 @@ export function openFolder(place: "document" | "cache", folderName: string): Fol
       return fileFromUri(target.uri, { name });
     },
     async open(name) {
-      const file = new File(folder(), name);
+      const file = getFile(name);
       return file.exists ? fileFromUri(file.uri, { name }) : null;
     },
     async remove(name) {
-      const file = new File(folder(), name);
+      const file = getFile(name);
       if (file.exists) file.delete();
     },
     list: async () => (folder().exists ? folder().list() : []).map((entry) => entry.name),

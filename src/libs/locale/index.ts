@@ -15,6 +15,19 @@ export function firstWeekday(): number {
   return (locale.getWeekInfo?.().firstDay ?? 1) % 7;
 }
 
+/** Hermes on iOS ignores `hourCycle` when `timeStyle` is set, so `timeStyle` is expanded into its fields. */
+function applyClockFormat(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormatOptions {
+  const { uses24hourClock } = getCalendars()[0];
+  if (typeof uses24hourClock !== "boolean") return options;
+  const { timeStyle, ...others } = options;
+  return {
+    hourCycle: uses24hourClock ? "h23" : "h12",
+    ...(timeStyle && { hour: uses24hourClock ? "2-digit" : "numeric", minute: "2-digit" }),
+    ...(timeStyle === "medium" && { second: "2-digit" }),
+    ...others,
+  };
+}
+
 const formats = new Map<string, Intl.DateTimeFormat>();
 
 /** A date in the device's language and clock style. Formats are kept, as making one is slow. */
@@ -22,9 +35,7 @@ export function formatDate(date: Date | number, options: Intl.DateTimeFormatOpti
   const key = JSON.stringify(options);
   let format = formats.get(key);
   if (!format) {
-    const { uses24hourClock } = getCalendars()[0];
-    const hourCycle = uses24hourClock === null ? undefined : uses24hourClock ? "h23" : "h12";
-    format = new Intl.DateTimeFormat(deviceLocale(), { hourCycle, ...options, timeZone: "UTC" });
+    format = new Intl.DateTimeFormat(deviceLocale(), { ...applyClockFormat(options), timeZone: "UTC" });
     formats.set(key, format);
   }
   // A format keeps the zone that it was made in, and the device may travel, so it is handed the wall clock as UTC.

@@ -24,12 +24,14 @@ function triggerInput({ kind, at }: Trigger): NotificationTriggerInput {
 
   if (kind === "daily") return { type: Types.DAILY, ...time };
   if (kind === "weekly") return { type: Types.WEEKLY, weekday: date.getDay() + 1, ...time };
+  // On iOS, MONTHLY and YEARLY triggers use the user's calendar, which may not be Gregorian, and a DATE trigger becomes a
+  // time interval, which ignores time zone changes.
+  if (kind !== "timer" && Platform.OS === "ios") {
+    const fields = { monthly: {}, yearly: { month: month + 1 }, dated: { month: month + 1, year: date.getFullYear() } };
+    return { type: Types.CALENDAR, repeats: kind !== "dated", ...fields[kind], day, ...time };
+  }
   if (kind === "monthly") return { type: Types.MONTHLY, day, ...time };
   if (kind === "yearly") return { type: Types.YEARLY, month, day, ...time };
-  // iOS turns a date into a countdown, which would not follow the clock into another zone.
-  if (kind === "dated" && Platform.OS === "ios") {
-    return { type: Types.CALENDAR, repeats: false, year: date.getFullYear(), month: month + 1, day, ...time };
-  }
   return { type: Types.DATE, channelId: CHANNEL, date: at };
 }
 

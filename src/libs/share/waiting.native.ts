@@ -1,11 +1,11 @@
-import { Directory, File, Paths } from "expo-file-system";
+import { Directory, Paths } from "expo-file-system";
 import { addEventListener } from "expo-linking";
 import { clearSharedPayloads, getSharedPayloads, type SharePayload } from "expo-sharing";
 
 import { LIMITS } from "@/domain/limits";
 
-import { throwFileFault } from "../files/faults";
 import type { LocalFile } from "../files/file";
+import { copyExternalFile } from "../files/externalFile";
 import { fileFromUri } from "../files/phoneFile";
 import { onEnterFront } from "../foreground";
 import type { WaitingShare } from "./types";
@@ -23,8 +23,7 @@ async function readable({ value, mimeType: mime }: SharePayload, index: number):
   const folder = new Directory(copies(), String(index));
   if (folder.exists) folder.delete();
   folder.create({ intermediates: true });
-  await new File(value).copy(folder).catch(throwFileFault);
-  return fileFromUri(folder.list()[0]?.uri ?? value, { mime });
+  return { ...(await copyExternalFile(value, folder)), mime: lent.mime };
 }
 
 /** A file that cannot be had fails when it is read, so that it is refused on its own and the rest is kept. */

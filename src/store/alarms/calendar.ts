@@ -43,7 +43,7 @@ export const reconcileCalendar = (addedId?: string): AppThunk =>
         const held = (links[alarmId] = { ...links[alarmId] });
         for (const [content, eventId] of Object.entries(held)) {
           if (wanted.has(content)) continue;
-          await calendar.remove(eventId);
+          await calendar.remove(eventId, JSON.parse(content) as WordedEvent);
           delete held[content];
         }
         for (const [content, event] of wanted) held[content] ??= await calendar.add(event);

@@ -8,6 +8,7 @@ import { repeats } from "@/domain/alarms/trigger";
 import type { NoteFace } from "@/domain/notes/face";
 import { readActiveAlarms, readLiveFaces } from "@/libs/database/alarms";
 import { t } from "@/libs/i18n";
+import { evictTimeZoneCache } from "@/libs/locale/zone";
 import { makePending } from "@/libs/notifier/makePending";
 import type { ScheduledMessage } from "@/libs/notifier/types";
 
@@ -32,6 +33,7 @@ function messageOf({ id, noteId, kind, at }: Booking, face: NoteFace | undefined
 export const reconcileAlarms = (amend: (ledger: Ledger, now: number) => Ledger = (ledger) => ledger): AppThunk =>
   inTurn(async (dispatch, _getState, services) => {
     const { library, notifier } = services;
+    evictTimeZoneCache();
     const { stored, alarms } = await library.read(async (reader) => ({
       stored: (await reader.deviceValue<Ledger>(LEDGER)) ?? EMPTY_LEDGER,
       alarms: await readActiveAlarms(reader),

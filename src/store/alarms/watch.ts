@@ -6,6 +6,7 @@ import { coalesce } from "@/libs/async/coalesce";
 import type { Commit } from "@/libs/database";
 import { changesAlarms, rewordsAlarms } from "@/libs/database/alarms";
 import { isInFront, onEnterFront, onLeaveFront } from "@/libs/foreground";
+import { evictTimeZoneCache } from "@/libs/locale/zone";
 
 import { reportFailure } from "../feedback/report";
 import type { AppThunk, Watcher } from "../root";
@@ -35,12 +36,15 @@ const hideNewlyLocked =
 
 export const watchAlarms: Watcher = (dispatch, getState, { library, notifier, now }) => {
   const report = (error: unknown): void => void dispatch(reportFailure(error));
-  const zoneOffset = (): number => new Date(now()).getTimezoneOffset();
-  let plannedOffset = zoneOffset();
+  const getZoneOffset = (): number => {
+    evictTimeZoneCache();
+    return new Date(now()).getTimezoneOffset();
+  };
+  let plannedOffset = getZoneOffset();
   let cameByNotification = false;
 
   const refresh = coalesce(async () => {
-    plannedOffset = zoneOffset();
+    plannedOffset = getZoneOffset();
     await dispatch(refreshAlarms()).catch(report);
     // Alarms can arrive by sync on a phone that was never asked.
     const standing = selectStanding(getState());
@@ -60,7 +64,7 @@ export const watchAlarms: Watcher = (dispatch, getState, { library, notifier, no
   /** No event tells of a new time zone, nor of an alarm that the system let slip. */
   const clockCheck = setInterval(() => {
     const isDue = selectStanding(getState())?.booked.some(({ at }) => at <= now());
-    if (isDue || zoneOffset() !== plannedOffset) void refresh();
+    if (isDue || getZoneOffset() !== plannedOffset) void refresh();
   }, CLOCK_CHECK_MS);
 
   const stops = [

@@ -3,9 +3,12 @@ import { writeFileSync } from "node:fs";
 import { vi } from "vitest";
 
 import { File, phoneFile } from "./expo-file-system";
+import { showPermissionPrompt } from "./react-native";
 
 export const RecordingPresets = { HIGH_QUALITY: { extension: ".m4a" } };
-export const requestRecordingPermissionsAsync = vi.fn(async () => ({ granted: true }));
+export const microphone = { granted: true };
+export const getRecordingPermissionsAsync = async () => ({ ...microphone });
+export const requestRecordingPermissionsAsync = () => showPermissionPrompt().then(getRecordingPermissionsAsync);
 export const setAudioModeAsync = vi.fn(async () => {});
 
 /** The latest recorder and player. */

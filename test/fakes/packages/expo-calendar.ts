@@ -1,10 +1,10 @@
 // A phone's calendar, with the habits read in expo-calendar's native source.
-import { Platform } from "./react-native";
+import { Platform, showPermissionPrompt } from "./react-native";
 
 export const deviceCalendar = { granted: true, events: new Map(), added: 0 };
 
 export const getCalendarPermissions = async () => ({ granted: deviceCalendar.granted });
-export const requestCalendarPermissions = getCalendarPermissions;
+export const requestCalendarPermissions = () => showPermissionPrompt().then(getCalendarPermissions);
 
 const writable = {
   allowsModifications: true,
@@ -29,6 +29,7 @@ export const ExpoCalendarEvent = {
   async get(id) {
     if (!deviceCalendar.events.has(id)) throw new Error("Event not found");
     const spanning = (futureEvents) => ({
+      title: deviceCalendar.events.get(id).title,
       getOccurrenceSync: (options) => spanning(options.futureEvents),
       async delete() {
         const onlyFirstGoes = Platform.OS === "ios" && !futureEvents && deviceCalendar.events.get(id).recurrenceRule;

@@ -8,18 +8,25 @@ import { afterAll } from "vitest";
 const root = path.resolve(".build/phone-disks", randomUUID());
 afterAll(() => fs.rmSync(root, { recursive: true, force: true }));
 
-/** `free` counts down with each write. `lent` maps the content addresses of other Android apps to paths. */
-export const disk = { free: Infinity, lent: new Map() };
+/** `free` decreases with each write. `contentPaths` maps Android content URIs to paths. `pipes` holds the URIs served as pipes. */
+export const disk = { free: Infinity, contentPaths: new Map(), pipes: new Set() };
+
+/** expo-file-system percent-encodes only these characters, and leaves the rest to `URL`. */
+const encodeName = (name) => name.replace(/[%\\\s?#]/g, encodeURIComponent);
 
 export const FileMode = { ReadOnly: "r", WriteOnly: "r+" };
 
 class Entry {
   constructor(base, ...names) {
-    const uri = base.uri ?? base;
-    this.uri = names.length > 0 ? pathToFileURL(path.join(fileURLToPath(uri), ...names)).href : uri;
+    const url = new URL(base.uri ?? base);
+    url.pathname = path.posix.join(url.pathname, ...names.map(encodeName));
+    this.uri = url.href;
   }
   get path() {
-    return this.uri.startsWith("content:") ? (disk.lent.get(this.uri) ?? path.join(root, "gone")) : fileURLToPath(this.uri);
+    if (/[[\]^|]/.test(this.uri)) throw new Error(`Illegal character in path: ${this.uri}`);
+    return this.uri.startsWith("content:")
+      ? (disk.contentPaths.get(this.uri) ?? path.join(root, "gone"))
+      : fileURLToPath(this.uri);
   }
   get name() {
     return Paths.basename(this.uri);
@@ -37,7 +44,7 @@ export class Directory extends Entry {
     fs.mkdirSync(this.path, { recursive: intermediates });
   }
   list() {
-    return fs.readdirSync(this.path).map((name) => new File(this, name));
+    return fs.readdirSync(this.path).map((name) => new File(`${this.uri}/${encodeURIComponent(name)}`));
   }
 }
 
@@ -55,8 +62,14 @@ export class File extends Entry {
   async bytes() {
     return new Uint8Array(fs.readFileSync(this.path));
   }
-  async copy(folder) {
-    fs.copyFileSync(this.path, path.join(folder.path, path.basename(this.path)), fs.constants.COPYFILE_EXCL);
+  write(bytes) {
+    fs.writeFileSync(this.path, bytes);
+  }
+  async copy(to, { overwrite = false } = {}) {
+    if ((disk.free -= this.size) < 0) throw new Error("write failed: ENOSPC (No space left on device)");
+    const target = to instanceof Directory ? path.join(to.path, path.basename(this.path)) : to.path;
+    fs.copyFileSync(this.path, target, overwrite ? 0 : fs.constants.COPYFILE_EXCL);
+    if (disk.pipes.has(this.uri)) fs.truncateSync(target);
   }
   async move(target, { overwrite = false } = {}) {
     if (target.exists && !overwrite) throw new Error("Destination already exists");
@@ -93,7 +106,7 @@ let outsiders = 0;
 
 /** Makes a file as a picker or another app would, and gives its address. */
 export function phoneFile(name, content) {
-  const file = new File(pathToFileURL(root).href, `outside-${++outsiders}`, name);
+  const file = new File(`${pathToFileURL(root).href}/outside-${++outsiders}/${encodeURIComponent(name)}`);
   file.create({ intermediates: true });
   fs.writeFileSync(file.path, content);
   return file.uri;

@@ -1,5 +1,5 @@
-export const getLocales = () => [{ languageTag: "en-GB", languageCode: "en", regionCode: "GB" }];
+export const preferences = { languageTag: "en-GB", uses24hourClock: true, firstWeekday: 2 };
 
-export const getCalendars = () => [
-  { timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone, uses24hourClock: true, firstWeekday: 2 },
-];
+export const getLocales = () => [{ languageTag: preferences.languageTag, languageCode: "en", regionCode: "GB" }];
+
+export const getCalendars = () => [{ timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone, ...preferences }];

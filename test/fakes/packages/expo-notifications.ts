@@ -13,16 +13,16 @@ export const AndroidNotificationPriority = { MAX: "max" };
 const received = new Set();
 const responded = new Set();
 
-function nextFiring({ type, date, year, month, day, weekday, hour, minute }) {
+function nextFiring({ type, repeats, date, year, month, day, weekday, hour, minute }) {
   if (type === "date") return date;
-  if (type === "calendar") return +new Date(year, month - 1, day, hour, minute);
+  if (type === "calendar" && !repeats) return +new Date(year, month - 1, day, hour, minute);
   const today = new Date();
   for (let days = 0; ; days++) {
     const at = new Date(today.getFullYear(), today.getMonth(), today.getDate() + days, hour, minute);
     const parts = [
       [weekday, at.getDay() + 1],
       [day, at.getDate()],
-      [month, at.getMonth()],
+      [month, at.getMonth() + Number(type === "calendar")],
     ];
     if (at > today && parts.every(([wanted, actual]) => wanted === undefined || wanted === actual)) return +at;
   }

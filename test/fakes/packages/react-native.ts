@@ -23,6 +23,11 @@ export const Platform = {
   select: (choices) => choices[Platform.OS] ?? choices.native ?? choices.default,
 };
 
+/** On Android the prompt is a separate activity, which starts even if the permission is already granted. */
+export async function showPermissionPrompt() {
+  if (Platform.OS === "android") ["background", "active"].forEach((state) => setAppState(state));
+}
+
 export const Linking = {
   openSettings: vi.fn(async () => {}),
   openURL: vi.fn(async () => {}),

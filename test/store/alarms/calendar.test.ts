@@ -80,3 +80,11 @@ test("without calendar access the alarm still changes, and the calendar catches 
   await device.launch();
   expect(await starts()).toEqual(["2027-02-01T09:00"]);
 });
+
+test("on Android, an unrelated event with a stored event's id is not deleted", async () => {
+  const { dispatch, alarm } = await withAlarmInCalendar("android");
+  await settled();
+  for (const id of deviceCalendar.events.keys()) deviceCalendar.events.set(id, { title: "Wedding" });
+  await dispatch(deleteAlarm(alarm.id));
+  expect(await events()).toEqual([{ title: "Wedding" }]);
+});

@@ -203,3 +203,21 @@ test("of six alarms saved at once, the sixth is refused", async () => {
   const results = await Promise.all(range(6).map(() => app.dispatch(saveAlarm("n", anAlarm("n"))).catch(explain)));
   expect(results.filter(Boolean)).toEqual(["A note can hold 5 alarms"]);
 });
+
+test("a refresh evicts Hermes's 32-entry offset cache and schedules in the new time zone", async () => {
+  const alarms = [anAlarm("n", { start: "2027-05-04T09:00" })];
+  const app = await (await aPhone({ os: "android", at: "2027-05-03T08:00", alarms })).wake();
+  await app.refresh();
+
+  const { getTimezoneOffset } = Date.prototype;
+  const years = new Set();
+  const cache = vi.spyOn(Date.prototype, "getTimezoneOffset").mockImplementation(function () {
+    if (years.add(this.getUTCFullYear()).size === 33) phone.moveTo("America/New_York");
+    return getTimezoneOffset.call(this);
+  });
+  await app.refresh();
+  cache.mockRestore();
+
+  phone.runUntil("2027-05-05T00:00Z");
+  expect(rungAt()).toEqual(["05-04T13:00"]);
+});

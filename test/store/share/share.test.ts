@@ -94,8 +94,8 @@ test("the same thing shared again on purpose is taken again, and a share that wa
 });
 
 test("Android's files come under their own names, and one that cannot be had is named without holding up the rest", async () => {
-  disk.lent.set("content://mail/1", fileURLToPath(phoneFile("lake.jpg", "picture 40x30")));
-  disk.lent.set("content://mail/2", fileURLToPath(phoneFile("costs.csv", "a,b")));
+  disk.contentPaths.set("content://mail/1", fileURLToPath(phoneFile("lake.jpg", "picture 40x30")));
+  disk.contentPaths.set("content://mail/2", fileURLToPath(phoneFile("costs.csv", "a,b")));
   share(["image", "content://mail/1", "image/*"], ["text", "content://mail/2", "text/csv"], ["file", "content://mail/lost"]);
 
   expect(inboxOf(await relaunch(await newApp()))).toMatchObject([

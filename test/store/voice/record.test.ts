@@ -1,4 +1,4 @@
-import { expect, test, vi } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 
 import { LIMITS } from "@/domain/limits";
 import { openPlayer } from "@/libs/audio/player";
@@ -8,7 +8,7 @@ import { attachmentsSettled } from "@/store/attachments/attach";
 import { recoverRecordings } from "@/store/voice/keep";
 import { startVoiceMemo } from "@/store/voice/record";
 
-import { audio, requestRecordingPermissionsAsync } from "../../fakes/packages/expo-audio";
+import { audio, microphone } from "../../fakes/packages/expo-audio";
 import { File } from "../../fakes/packages/expo-file-system";
 import { keptAwake } from "../../fakes/packages/expo-keep-awake";
 import { setAppState } from "../../fakes/packages/react-native";
@@ -59,7 +59,8 @@ test.each([
 
 test("a denied microphone says where to allow it", async () => {
   const app = await appWithNote();
-  requestRecordingPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  microphone.granted = false;
+  onTestFinished(() => void (microphone.granted = true));
   expect(await recordFor(app, 1).catch(explain)).toContain("Allow it in the system settings");
   expect(await attachmentsOf(app)).toEqual([]);
 });

@@ -1,0 +1,5 @@
+import { vi } from "vitest";
+
+export const ImpactFeedbackStyle = { Light: "light" };
+
+export const impactAsync = vi.fn(async () => {});
