@@ -11,6 +11,7 @@ import { PasscodeRow } from "@/components/lock/PasscodeRow";
 import { Screen } from "@/components/navigation/Screen";
 import { DefaultColorRow } from "@/components/settings/DefaultColorRow";
 import { ThemeRow } from "@/components/settings/ThemeRow";
+import { ExportAlarmsRow, ImportRow } from "@/components/transfer/TransferRows";
 import { Group } from "@/components/ui/Group";
 import { Row } from "@/components/ui/Row";
 import { t } from "@/libs/i18n";
@@ -28,6 +29,8 @@ export default function SettingsRoute(): ReactElement {
       <Group title={t("settings.groups.data")}>
         <BackUpRow />
         <RestoreRow />
+        <ImportRow />
+        <ExportAlarmsRow />
       </Group>
       <Group title={t("common.appName")}>
         <RemoveAdsRow />

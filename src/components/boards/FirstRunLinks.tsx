@@ -3,9 +3,10 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SIZE, SPACE } from "@/constants/theme";
-import { useAppSelector, useServices } from "@/hooks/store";
+import { useAction, useAppSelector, useServices } from "@/hooks/store";
 import { t } from "@/libs/i18n";
 import { selectAccount } from "@/store/account/slice";
+import { chooseImport } from "@/store/transfer/actions";
 
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
@@ -13,6 +14,7 @@ import { Touchable } from "../ui/Touchable";
 /** The ways in for someone who has notes already. */
 export function FirstRunLinks(): ReactElement {
   const { cloud } = useServices();
+  const act = useAction();
   const account = useAppSelector(selectAccount);
   const link = (label: string, onPress: () => unknown): ReactElement => (
     <Touchable onPress={onPress} style={styles.link}>
@@ -27,6 +29,7 @@ export function FirstRunLinks(): ReactElement {
       {account && link(t("common.sections.settings"), () => router.push("/settings"))}
       {cloud && !account && link(t("account.signIn"), () => router.push("/sign-in"))}
       {link(t("backup.restore.link"), () => router.push("/settings/restore"))}
+      {link(t("transfer.import.title"), () => act(chooseImport()))}
     </View>
   );
 }

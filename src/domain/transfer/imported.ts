@@ -1,5 +1,6 @@
 import { sha256 } from "@noble/hashes/sha2.js";
 import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
+import { groupBy } from "es-toolkit/array";
 
 import { bodyFromText, plainText, type BodyNode } from "../body/document";
 import type { readHtml } from "../body/fromHtml";
@@ -41,6 +42,19 @@ export interface Reading {
 
 /** The same content gives the same id on every device, which is how a second import knows what is there already. */
 export const idOf = (...content: unknown[]): string => bytesToHex(sha256(utf8ToBytes(JSON.stringify(content)))).slice(0, 20);
+
+/**
+ * Notes with equal text have equal ids. This rehashes each colliding id with the note's discriminator. The note with the
+ * smallest result keeps the original id, so the outcome does not depend on input order.
+ */
+export function resolveIdCollisions(discriminators: ReadonlyMap<ImportedNote, unknown>): void {
+  for (const [id, colliding] of Object.entries(groupBy([...discriminators.keys()], (note) => note.id))) {
+    if (colliding.length === 1) continue;
+    for (const note of colliding) note.id = idOf(id, discriminators.get(note));
+    const [smallestId] = colliding.map((note) => note.id).sort();
+    for (const note of colliding) if (note.id === smallestId) note.id = id;
+  }
+}
 
 export const oneLine = (text: string): string => text.replace(/[\r\n]+/g, " ").trim();
 

@@ -4,7 +4,14 @@ import { LIMITS } from "@/domain/limits";
 import type * as Markup from "@/domain/markup";
 import { firstCharacters, tidyName } from "@/domain/names";
 import { Refusal } from "@/domain/refusal";
-import { idOf, tagFor, type ImportedBoard, type ImportedNote, type Reading } from "@/domain/transfer/imported";
+import {
+  idOf,
+  tagFor,
+  resolveIdCollisions,
+  type ImportedBoard,
+  type ImportedNote,
+  type Reading,
+} from "@/domain/transfer/imported";
 import { isKeepNote, readKeepNote } from "@/domain/transfer/keep";
 import { readTextFile } from "@/domain/transfer/markdown/read";
 import { isCanvas, readCanvas } from "@/domain/transfer/readCanvas";
@@ -95,6 +102,9 @@ export class Gathering {
     });
     const isLabelList = this.labelListTest();
     const texts = [...this.texts].filter(([source]) => !this.referred.has(source) && !isLabelList(source));
+    const textsByZip = Object.values(groupBy(texts, ([{ zip = "" }]) => `/${zip}`));
+    for (const inZip of textsByZip) resolveIdCollisions(new Map(inZip.map(([{ path }, note]) => [note, path])));
+    resolveIdCollisions(new Map(this.keep.map((note) => [note, [note.fields, note.tags, note.archived, note.trashed]])));
     return [
       boardOf(
         "keep",
@@ -107,7 +117,7 @@ export class Gathering {
         this.keep.filter(({ archived }) => archived)
       ),
       ...canvases,
-      ...Object.values(groupBy(texts, ([{ zip = "" }]) => zip)).flatMap(boardsByFolder),
+      ...textsByZip.flatMap(boardsByFolder),
     ].map((board) => ({
       ...board,
       name: firstCharacters(tidyName(board.name), LIMITS.boardNameLength).trimEnd() || t("transfer.boards.other"),

@@ -11,7 +11,7 @@ import { begin, type Report } from "../async/progress";
 import type { LocalFile } from "../files/file";
 import { t } from "../i18n";
 import { Gathering, whySkipped } from "./Gathering";
-import { refuseIfTooMany, sourcesIn, withoutTakeoutExtras } from "./sources";
+import { refuseIfTooMany, listSources, withoutTakeoutExtras } from "./sources";
 
 const READ_TOGETHER = 100;
 const NAMED = 5;
@@ -29,7 +29,7 @@ export async function readImport(files: readonly LocalFile[], markup: typeof Mar
   const opened: Source[][] = [];
   for (const file of files) {
     try {
-      opened.push(await sourcesIn(file));
+      opened.push(await listSources(file));
     } catch (error) {
       if (files.length === 1) throw error;
       unopened.push(whySkipped(file.name, error));
@@ -54,7 +54,11 @@ export async function readImport(files: readonly LocalFile[], markup: typeof Mar
 
   const boards = gathering.boards();
   const unused = [...gathering.unused].map(({ path }) => nameOf(path));
-  if (unused.length === sources.length && unopened.length === 0) throw new Refusal("transfer.unknownKind");
+  if (unused.length === sources.length && unopened.length === 0) {
+    throw new Refusal(
+      files.some(({ name }) => /\.(tgz|tar|tar\.gz|7z|rar)$/i.test(name)) ? "transfer.notZip" : "transfer.unknownKind"
+    );
+  }
   if (boards.flatMap(({ notes }) => notes).length > LIMITS.importedNotes)
     throw new Refusal("transfer.tooMany", { max: LIMITS.importedNotes });
   const names = [...unused.slice(0, NAMED), ...(unused.length > NAMED ? ["…"] : [])].join(", ");

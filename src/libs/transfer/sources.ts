@@ -5,7 +5,7 @@ import { LIMITS, MB } from "@/domain/limits";
 import { Refusal } from "@/domain/refusal";
 import { folderOf, kindOf, stemOf, type Source } from "@/domain/transfer/sources";
 
-import { readWhole, type LocalFile } from "../files/file";
+import { fileFromBytes, readWhole, type LocalFile } from "../files/file";
 import { openZip } from "../zip";
 
 /** An app's own folder, like .obsidian or .git. */
@@ -21,11 +21,18 @@ const sourceOf = (file: LocalFile): Source => ({
   },
 });
 
-/** The file itself, or all that is in it if it is a zip. */
-export async function sourcesIn(file: LocalFile): Promise<Source[]> {
-  if (kindOf(file.name) !== "zip") return [sourceOf(file)];
+async function listZipSources(file: LocalFile): Promise<Source[]> {
   const entries = await openZip(file);
   return entries.filter(({ path }) => !HIDDEN_FOLDER.test(path)).map((entry) => ({ ...entry, zip: file.name }));
+}
+
+/** Returns `file`, or its entries if it is a zip. A zip whose only entry is another zip is unwrapped once. */
+export async function listSources(file: LocalFile): Promise<Source[]> {
+  if (kindOf(file.name) !== "zip" && file.mime !== "application/zip") return [sourceOf(file)];
+  const sources = await listZipSources(file);
+  const [first, second] = sources;
+  if (!first || second || kindOf(first.path) !== "zip") return sources;
+  return listZipSources(fileFromBytes(await first.bytes(LIMITS.attachmentBytes), file.name));
 }
 
 /**

@@ -24,8 +24,9 @@ function faultOf(error: unknown, otherwise: ZipFault["reason"], name = ""): ZipF
   return new ZipFault(REASONS[message] ?? otherwise, { name: filename });
 }
 
-const tidyPath = (path: string): string =>
-  path
+/** Dropbox adds a root directory entry with the path "/". */
+const normalizePath = (path: string): string =>
+  (path === "/" ? "./" : path)
     .replaceAll("\\", "/")
     .replace(/^(\.\/)+(?=.)/, "")
     .normalize("NFC");
@@ -57,7 +58,7 @@ function checked(entry: zip.FileEntry): ZipEntry {
 export async function readZip(file: LocalFile): Promise<ZipEntry[]> {
   const read: LocalFile["read"] = (start, end) => file.read(start, end).catch(() => Promise.reject(new ZipFault("unreadable")));
   // Unless it is asked to check, zip.js reads a damaged entry without complaint.
-  const reader = new zip.ZipReader(new FileRanges({ ...file, read }), { checkCrc32: true, normalizeFilename: tidyPath });
+  const reader = new zip.ZipReader(new FileRanges({ ...file, read }), { checkCrc32: true, normalizeFilename: normalizePath });
   const entries: ZipEntry[] = [];
   let listed = 0;
   try {

@@ -149,6 +149,26 @@ describe("every kind", () => {
     expect([again.notes, again.frames, again.connectors]).toEqual([before, first.frames, first.connectors]);
   });
 
+  test("gives distinct ids to different notes with equal text, in any input order", async () => {
+    const createChecklist = (isChecked) =>
+      keepJson({ listContent: [{ text: "Milk", isChecked }], createdTimestampUsec: undefined });
+    const files = [
+      ["Monday.json", createChecklist(true)],
+      ["Friday.json", createChecklist(false)],
+      ["Friday (1).json", createChecklist(false)],
+      ["A/index.md", "Photo"],
+      ["B/index.md", "Photo"],
+    ];
+    const { app, notes } = await imported({ "a.zip": await zipBytes(Object.fromEntries(files)) });
+    expect(notes.flatMap(({ doc }) => outlineOf(doc)).sort()).toEqual(["Photo", "Photo", "[ ] Milk", "[x] Milk"]);
+    expect((await imported({ "a.zip": await zipBytes(Object.fromEntries(files.reverse())) }, app)).notes).toEqual(notes);
+  });
+
+  test("is read from a nested zip", async () => {
+    const { notes, skipped } = await imported({ "Export.zip": await zipBytes({ "Part-1.zip": await zipBytes(EVERY_KIND) }) });
+    expect([notes.length, skipped]).toEqual([4, []]);
+  });
+
   test("is taken back by one Undo, and can then come in again", async () => {
     const { app, outcome } = await imported(EVERY_KIND);
     await app.dispatch(undoImport(outcome));
@@ -219,6 +239,7 @@ describe("bad input", () => {
     ]) {
       await expect(imported(files)).rejects.toMatchObject({ key: "transfer.unknownKind" });
     }
+    await expect(imported({ "takeout.TGZ": "\x1f" })).rejects.toMatchObject({ key: "transfer.notZip" });
   });
 
   test("with too many notes is refused before any is read", async () => {
