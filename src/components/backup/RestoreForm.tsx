@@ -11,6 +11,7 @@ import type { LocalFile } from "@/libs/files/file";
 import { t } from "@/libs/i18n";
 import { formatMegabytes, formatMoment } from "@/libs/locale";
 import { restore } from "@/store/backup/actions";
+import { ensureBoardOpen } from "@/store/openBoard/load";
 
 import { goToCanvas } from "../navigation/goBack";
 import { Button } from "../ui/Button";
@@ -40,7 +41,10 @@ export function RestoreForm({ file, backup, onChooseAnother }: Props): ReactElem
   const [passphrase, setPassphrase] = useState("");
   const { submit, busy, error, clearError } = useSubmit(async () => {
     const choices = { mode, passphrase: withLocked ? passphrase : null };
-    if (await job.run((report) => dispatch(restore(backup, choices, report)))) goToCanvas();
+    const restored = await job.run((report) => dispatch(restore(backup, choices, report)));
+    if (!restored) return;
+    await dispatch(ensureBoardOpen());
+    goToCanvas();
   });
 
   return (

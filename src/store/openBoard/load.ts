@@ -1,6 +1,6 @@
 import { faultKindOf } from "@/libs/database";
 
-import { selectCurrentBoard } from "../boards/selectors";
+import { selectBoards, selectCurrentBoard } from "../boards/selectors";
 import { boardVisited } from "../device/slice";
 import { libraryFailed } from "../feedback/slice";
 import type { AppThunk } from "../root";
@@ -30,3 +30,9 @@ export const openBoard =
     dispatch(boardVisited(boardId));
     return dispatch(loadCurrentBoard());
   };
+
+/** Opens the first board if there is no current one, as after a restore on a new device. */
+export const ensureBoardOpen = (): AppThunk => async (dispatch, getState) => {
+  const [firstBoard] = selectBoards(getState());
+  if (firstBoard && !selectCurrentBoard(getState())) await dispatch(openBoard(firstBoard.id));
+};
