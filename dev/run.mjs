@@ -42,7 +42,9 @@ try {
   await checkPortIsFree();
   console.log("Starting the Firebase emulators…");
   const flags = [`--export-on-exit=${DATA}`, ...(existsSync(path.join(ROOT, DATA)) ? [`--import=${DATA}`] : [])];
-  const stopEmulators = await startEmulators({ onLine: relay, flags, origin });
+  // A separate process group keeps Ctrl-C from the emulators: a second SIGINT skips their export and orphans Firestore.
+  const detached = process.platform !== "win32";
+  const stopEmulators = await startEmulators({ onLine: relay, flags, origin, detached });
   try {
     if (!shutdown.signal.aborted) await serveApp(shutdown.signal);
   } finally {

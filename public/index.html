@@ -5,6 +5,8 @@
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
     <meta name="description" content="Sticky notes on an endless canvas, with alarms, location reminders and sync." />
     <meta name="referrer" content="strict-origin" />
+    <!-- After a failed request, Firestore's SDK would load an image from google.com to test the network. -->
+    <meta http-equiv="Content-Security-Policy" content="img-src 'self' data: blob:" />
     <meta name="theme-color" content="#F3F1EA" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#050F33" media="(prefers-color-scheme: dark)" />
     <title>Corkbell</title>

@@ -4,9 +4,9 @@ import path from "node:path";
 import { createInterface } from "node:readline";
 import { parseEnv, stripVTControlCharacters } from "node:util";
 
-import { launch, ROOT, run } from "./shell.mjs";
+import { buildFunctions } from "./bundles.mjs";
+import { launch, ROOT } from "./shell.mjs";
 import { findFirebase } from "./tools.mjs";
-import { whenChanged } from "./whenChanged.mjs";
 
 /** All that the emulators print. Tests read sign-in codes from it, as a developer does from the terminal. */
 const LOG = path.join(ROOT, ".build/emulators.log");
@@ -14,17 +14,11 @@ const LOG = path.join(ROOT, ".build/emulators.log");
 /** Where the passkey tests serve the app, as the functions accept a passkey only from an origin that they know. */
 const TEST_ORIGIN = "http://localhost:8079";
 
-async function buildFunctions() {
-  await run("node", ["scripts/setup.mjs", "functions"]);
-  const inputs = ["src", "tsconfig.json", "package-lock.json"].map((input) => `functions/${input}`);
-  await whenChanged({ inputs, output: "functions/lib" }, () => run("npm", ["--prefix", "functions", "run", "-s", "build"]));
-}
-
 /**
  * Builds the functions and starts the Auth, Firestore and Functions emulators. Gives the function that stops them.
  * `flags` go to `firebase emulators:start`, and `origin` is where the app is served.
  */
-export async function startEmulators({ onLine = () => {}, flags = [], origin = TEST_ORIGIN } = {}) {
+export async function startEmulators({ onLine = () => {}, flags = [], origin = TEST_ORIGIN, detached = false } = {}) {
   const [command, ...args] = await findFirebase();
   await buildFunctions();
 
@@ -32,6 +26,7 @@ export async function startEmulators({ onLine = () => {}, flags = [], origin = T
     command,
     [...args, "emulators:start", "--only", "auth,firestore,functions", "--project", "demo-corkbell", ...flags],
     {
+      detached,
       stdio: ["ignore", "pipe", "inherit"],
       env: {
         ...parseEnv(readFileSync(path.join(ROOT, "dev/functions/settings.env"), "utf8")),

@@ -12,6 +12,7 @@ import { t } from "@/libs/i18n";
 import { createBoard } from "@/store/boards/actions";
 
 import { Ground } from "../navigation/Ground";
+import { FirstSyncBanner } from "../sync/FirstSyncBanner";
 import { Button } from "../ui/Button";
 import { Field } from "../ui/Field";
 import { Text } from "../ui/Text";
@@ -46,6 +47,7 @@ export function FirstRun(): ReactElement {
           <View style={styles.picture}>
             <WelcomeNotes />
           </View>
+          <FirstSyncBanner />
           <Text role="heading" variant="title">
             {t("boards.firstRun.title")}
           </Text>

@@ -9,6 +9,7 @@ import { requestSignInCode, signInWithCode } from "@/store/account/signIn";
 import { EMULATED_CLOUD } from "../../../dev/cloud";
 import { memoryKeyValues, testApp } from "../../support/app";
 import { newAddress, withCode } from "../../support/codes";
+import "./streams";
 
 export { newAddress };
 

@@ -1,6 +1,6 @@
 import { range } from "es-toolkit";
 import { deleteApp, initializeApp } from "firebase/app";
-import { connectFirestoreEmulator, getFirestore, setLogLevel } from "firebase/firestore";
+import { connectFirestoreEmulator, getFirestore } from "firebase/firestore";
 import { randomUUID } from "node:crypto";
 import { setTimeout } from "node:timers/promises";
 import { expect, onTestFinished, test } from "vitest";
@@ -9,8 +9,7 @@ import { firestoreRemote } from "@/libs/sync/firestoreRemote";
 
 import { EMULATED_CLOUD } from "../../../dev/cloud";
 import { NO_FAULTS, simulate } from "../../support/sync/simulation";
-
-setLogLevel("silent");
+import "../support/streams";
 
 function connectAs(uid) {
   const app = initializeApp(EMULATED_CLOUD.options, randomUUID());
