@@ -5,7 +5,7 @@ import { LIMITS } from "@/domain/limits";
 
 import { aBoard, aNote } from "../support/library";
 import { button, expect, field, test } from "./support/app";
-import { card, openCard } from "./support/editor";
+import { card, openCard, paste } from "./support/editor";
 import { A_PDF, attach, downloadBy, photoOf } from "./support/media";
 
 test.beforeEach(async ({ page, launch }) => {
@@ -85,6 +85,19 @@ test("documents open, download, rename and come back by Undo, and a page among t
     name: "Bill.pdf",
     bytes: A_PDF.buffer,
   });
+});
+
+test("an attachment added to a long note scrolls into view", async ({ page }) => {
+  await paste(page, { "text/plain": "A line\n".repeat(80) });
+  const photo = await photoOf(page, [], { longestSide: 400 });
+  for (const [kind, file, name] of [
+    ["Photo", photo, `View photo ${photo.name}`],
+    ["Document", A_PDF, `Open ${A_PDF.name}`],
+  ]) {
+    await field(page, "Title").click();
+    await attach(page, kind, file);
+    await expect(button(page, name)).toBeInViewport({ ratio: 0.9 });
+  }
 });
 
 test("a file that is too large, empty or damaged gets a message and leaves the note as it was", async ({ page }, info) => {

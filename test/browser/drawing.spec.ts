@@ -4,7 +4,7 @@ import { sampleLibrary } from "../../dev/sampleLibrary";
 import { aDrawing, scribbles } from "../support/drawings";
 import { aBoard, aNote } from "../support/library";
 import { button, expect, test } from "./support/app";
-import { insert } from "./support/editor";
+import { insert, openCard } from "./support/editor";
 import { readStored } from "./support/storage";
 import { fingers } from "./support/touch";
 
@@ -65,6 +65,21 @@ test("every tool draws, and the drawing shows in the note, on its card and in Hi
 
   const style = { color: "#C22F42", width: 8 };
   expect(await storedShapes(page)).toMatchObject(["pen", "line", "circle", "arrow"].map((type) => ({ type, ...style })));
+});
+
+test("the card shows every stroke of a drawing that was made while it was covered", async ({ page, launch }) => {
+  await launch(LIBRARY);
+  await openCard(page, "Floor plan");
+  await newDrawing(page);
+  const hand = await fingers(page);
+  await drag(hand, [100, 200], [200, 300]);
+  await button(page, "Colour and width").click();
+  await choose(page, "Red");
+  await drag(hand, [200, 200], [100, 300]);
+  await button(page, "Done").click();
+  await button(page, "Back").click();
+  await expect(button(page, "Edit drawing")).toBeHidden();
+  await expect(page.locator("path[stroke='#C22F42']")).toBeVisible();
 });
 
 test("a pinch whose first finger slips draws nothing", async ({ page, launch }) => {

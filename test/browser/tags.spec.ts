@@ -48,6 +48,16 @@ test("the editor suggests tags as they are typed, and refuses a blank or long on
   await expect(card(page, "Lake")).toContainText("#summer");
 });
 
+test("a sheet opened through Insert takes focus from the title and returns it", async ({ page, launch }) => {
+  await launch(library);
+  await openCard(page, "Lake");
+  await field(page, "Title").click();
+  await insert(page, "Tags");
+  await expect(field(page, "Add a tag")).toBeFocused();
+  await button(page, "Done").click();
+  await expect(field(page, "Title")).toBeFocused();
+});
+
 test("the Tags screen counts, renames, merges and deletes, each with Undo", async ({ page, launch }) => {
   const before = ["food1 note", "job1 note", "travel2 notes"];
   async function choose(item) {

@@ -78,6 +78,7 @@ test.describe("in a note", () => {
     expect(pitches).toEqual([1200, 1200, 300, 300]);
     expectLength(seconds, 7 + (await listenTo(page, memo.bytes)).seconds);
     await expect(page.getByRole("slider")).toHaveCount(4);
+    await expect(page.getByRole("main", { name: "Note" }).getByText("Merged clip 1")).toBeVisible();
   });
 
   test("closing the tab while recording keeps what was recorded", async ({ page }) => {

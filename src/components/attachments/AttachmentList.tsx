@@ -42,6 +42,9 @@ interface Props {
 export function AttachmentList({ attachments, editable = false, children }: Props): ReactElement {
   const [menuFor, setMenuFor] = useState<Attachment>();
   const photos = attachments.filter(isPicture);
+  const clips = attachments.filter(isVoice);
+  // A single clip with the default name needs no caption.
+  const captioned = clips.some(({ name }) => name !== t("media.voice.name", { number: 1 })) ? clips : [];
 
   return (
     <View style={styles.list}>
@@ -49,7 +52,12 @@ export function AttachmentList({ attachments, editable = false, children }: Prop
       {attachments
         .filter((attachment) => !isPicture(attachment))
         .map((attachment) => (
-          <AttachmentPanel key={attachment.id} attachment={attachment} onOptions={() => setMenuFor(attachment)}>
+          <AttachmentPanel
+            key={attachment.id}
+            attachment={attachment}
+            caption={captioned.includes(attachment) ? attachment.name : undefined}
+            onOptions={() => setMenuFor(attachment)}
+          >
             {isVoice(attachment) ? <VoicePlayer clip={attachment} /> : <DocumentButton attachment={attachment} />}
           </AttachmentPanel>
         ))}

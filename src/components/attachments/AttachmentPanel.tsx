@@ -13,16 +13,23 @@ import { Text } from "../ui/Text";
 
 interface Props {
   attachment: Attachment;
+  /** Shown above the row. */
+  caption?: string;
   onOptions: () => void;
   children: ReactNode;
 }
 
 /** The pale strip that a voice memo or a document lies on. */
-export function AttachmentPanel({ attachment, onOptions, children }: Props): ReactElement {
+export function AttachmentPanel({ attachment, caption, onOptions, children }: Props): ReactElement {
   const { name, fileKey, bytes } = attachment;
   const remark = useFileSync(fileKey, bytes);
   return (
     <View style={panelStyles.panel}>
+      {caption !== undefined && (
+        <Text aria-hidden variant="label" tone="ink" numberOfLines={1} style={panelStyles.caption}>
+          {caption}
+        </Text>
+      )}
       <View style={panelStyles.line}>
         {children}
         <IconButton
@@ -46,5 +53,6 @@ export const panelStyles = StyleSheet.create({
   line: { minHeight: 48, flexDirection: "row", alignItems: "center" },
   lead: { width: SIZE.target, alignItems: "center" },
   main: { flex: 1 },
+  caption: { paddingHorizontal: SPACE.md, paddingTop: SPACE.sm, marginBottom: -SPACE.sm },
   remark: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm },
 });

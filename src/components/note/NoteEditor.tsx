@@ -74,6 +74,7 @@ export function NoteEditor(): ReactElement {
               page={page}
               noteId={note?.id}
               shown={shown}
+              inert={sheet !== undefined}
               covered={covered}
               above={shown && <NoteHead editor={editor} isNew={stage.isNew} />}
               below={shown && <NoteFoot noteId={editor.note.id} />}

@@ -2,9 +2,10 @@ import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState, type Reac
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { SPACE } from "@/constants/theme";
-import type { PageLink } from "@/editor/PageLink";
 
 import { PageFrame } from "./PageFrame";
+import type { PageFrameProps } from "./PageFrame/props";
+import { useAttachmentInserted } from "./useAttachmentInserted";
 import { usePageMessages } from "./usePageMessages";
 
 /** The frame reaches this far under what follows it, so that a new line has room before the frame has grown. */
@@ -16,10 +17,8 @@ const SLACK = 64;
  */
 const TALLEST_FRAME = 12_000;
 
-interface Props {
-  page: PageLink;
+interface Props extends Omit<PageFrameProps, "scrolls"> {
   noteId: string | undefined;
-  shown: boolean;
   /** How much of the foot the toolbar covers. */
   covered: number;
   above: ReactNode;
@@ -27,9 +26,11 @@ interface Props {
 }
 
 /** A note from its title to its last attachment, with the page in between. It keeps the caret in view. */
-export function NoteScroll({ page, noteId, shown, covered, above, below }: Props): ReactElement {
+export function NoteScroll({ page, noteId, shown, inert, covered, above, below }: Props): ReactElement {
   const scroll = useRef<ScrollView>(null);
   const place = useRef({ offset: 0, frameTop: 0 });
+  /** The kind of the attachment that was just inserted. Reset after its layout. */
+  const inserted = useRef<"picture" | "file">(undefined);
   /** Where the caret is in the frame, for as long as it is to be kept in view. */
   const caret = useRef<{ top: number; bottom: number }>(undefined);
   const [room, setRoom] = useState(useWindowDimensions().height);
@@ -53,10 +54,24 @@ export function NoteScroll({ page, noteId, shown, covered, above, below }: Props
     if (y !== place.current.offset) scroll.current?.scrollTo({ y, animated: false });
   }
 
+  /** Pictures render directly below the text, and files at the end. */
+  function scrollToInserted(): void {
+    const y = place.current.frameTop + frame.height - room / 2;
+    if (inserted.current === "picture") scroll.current?.scrollTo({ y: Math.max(0, y) });
+    if (inserted.current === "file") scroll.current?.scrollToEnd();
+    inserted.current = undefined;
+  }
+
+  useAttachmentInserted(noteId, (kind) => {
+    inserted.current = kind;
+    caret.current = undefined;
+  });
+
   usePageMessages(page, (message) => {
     if (message.type === "height") setText(message);
     if (message.type === "caret") {
       caret.current = message.span ?? undefined;
+      if (message.span) inserted.current = undefined;
       revealCaret();
     }
   });
@@ -66,7 +81,7 @@ export function NoteScroll({ page, noteId, shown, covered, above, below }: Props
   useEffect(() => onRoomChange(), [room, covered]);
 
   useLayoutEffect(() => {
-    caret.current = undefined;
+    caret.current = inserted.current = undefined;
     if (place.current.offset > 0) scroll.current?.scrollTo({ y: 0, animated: false });
   }, [noteId]);
 
@@ -89,9 +104,11 @@ export function NoteScroll({ page, noteId, shown, covered, above, below }: Props
         {above}
       </View>
       <View style={frame}>
-        <PageFrame page={page} shown={shown} scrolls={scrolls} />
+        <PageFrame page={page} shown={shown} inert={inert} scrolls={scrolls} />
       </View>
-      <View style={styles.below}>{measured && below}</View>
+      <View onLayout={scrollToInserted} style={styles.below}>
+        {measured && below}
+      </View>
       <View
         aria-hidden
         onStartShouldSetResponder={() => true}

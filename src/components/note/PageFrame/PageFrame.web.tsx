@@ -9,7 +9,7 @@ import type { PageFrameProps } from "./props";
 const STYLE = { width: "100%", height: "100%", border: 0, outline: 0, colorScheme: "light" };
 
 /** The sandbox gives the page an origin of its own, so nothing in it can reach the library. */
-export function PageFrame({ page, shown }: PageFrameProps): ReactElement {
+export function PageFrame({ page, shown, inert }: PageFrameProps): ReactElement {
   const frame = useRef<HTMLIFrameElement>(null);
 
   useLayoutEffect(() => {
@@ -37,6 +37,7 @@ export function PageFrame({ page, shown }: PageFrameProps): ReactElement {
       title={t("editor.text")}
       sandbox="allow-scripts"
       srcDoc={EDITOR_PAGE}
+      inert={inert}
       tabIndex={shown ? 0 : -1}
       style={STYLE}
     />

@@ -54,10 +54,10 @@ export function Sketch(props: PlaceMapProps): ReactElement {
     <GestureDetector gesture={tap} touchAction="pan-y">
       <View collapsable={false} style={styles.sketch} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
         <Dots />
-        {frame && (
+        {frame && subject && (
           <>
             {savedPlaces.map((place) => (
-              <SavedMark key={place.id} frame={frame} place={place} />
+              <SavedMark key={place.id} frame={frame} place={place} subject={subject} />
             ))}
             {circle && <PinMark frame={frame} circle={circle} />}
             {user && <UserMark frame={frame} user={user} pin={circle} />}
@@ -66,7 +66,11 @@ export function Sketch(props: PlaceMapProps): ReactElement {
         )}
         {!subject && <Icon glyph={MapPinIcon} size={32} color={palette.muted} />}
         {!circle && (
-          <Text variant="small" tone="muted" style={[styles.hint, subject && styles.low]}>
+          <Text
+            variant="small"
+            tone="muted"
+            style={[styles.hint, subject && [styles.corner, { backgroundColor: palette.ground }]]}
+          >
             {t(subject ? "places.map.tapToPin" : "places.map.empty")}
           </Text>
         )}
@@ -78,5 +82,5 @@ export function Sketch(props: PlaceMapProps): ReactElement {
 const styles = StyleSheet.create({
   sketch: { flex: 1, alignItems: "center", justifyContent: "center", gap: SPACE.sm },
   hint: { maxWidth: 240, textAlign: "center" },
-  low: { position: "absolute", bottom: SPACE.lg },
+  corner: { position: "absolute", top: SPACE.xs, left: SPACE.xs, paddingHorizontal: SPACE.sm, paddingVertical: SPACE.xs },
 });

@@ -30,9 +30,18 @@ const disc = ({ x, y }: SketchPoint, radius: number): ViewStyle => ({
   borderRadius: radius,
 });
 
-/** Words under a mark, or over it where there is no room, and always within the frame. */
-function Caption({ frame, point: { x, y }, text }: InFrame & { point: SketchPoint; text: string }): ReactElement {
-  const top = y + CAPTION.gap + CAPTION.height <= frame.height ? y + CAPTION.gap : y - SPACE.md - CAPTION.height;
+interface CaptionProps extends InFrame {
+  point: SketchPoint;
+  text: string;
+  /** The position that the caption must not overlap. */
+  subject: Position | null;
+}
+
+/** A label above or below `point`, clamped to `frame`. */
+function Caption({ frame, point: { x, y }, text, subject }: CaptionProps): ReactElement {
+  const [over, under] = [y - CAPTION.gap - CAPTION.height, y + CAPTION.gap];
+  const isAboveSubject = subject !== null && y < pointOf(frame, subject).y - SPACE.sm;
+  const top = (isAboveSubject && over >= 0) || under + CAPTION.height > frame.height ? over : under;
   return (
     <View style={[styles.captionRow, { top }]}>
       <View style={{ flex: x }} />
@@ -74,20 +83,21 @@ export function UserMark({ frame, user, pin }: InFrame & { user: Position; pin: 
       <Caption
         frame={frame}
         point={point}
+        subject={pin}
         text={distance < 5 ? t("places.map.youOnly") : t("places.map.you", { distance: formatDistance(distance) })}
       />
     </>
   );
 }
 
-export function SavedMark({ frame, place }: InFrame & { place: SavedPlace }): ReactElement | null {
+export function SavedMark({ frame, place, subject }: InFrame & { place: SavedPlace; subject: Position }): ReactElement | null {
   const palette = usePalette();
   const point = pointOf(frame, place);
   if (point.beyond) return null;
   return (
     <>
       <View style={[styles.mark, disc(point, 5), { borderColor: palette.muted }]} />
-      <Caption frame={frame} point={point} text={place.name} />
+      <Caption frame={frame} point={point} subject={subject} text={place.name} />
     </>
   );
 }

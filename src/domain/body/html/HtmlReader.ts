@@ -24,6 +24,8 @@ interface Scope {
   /** In a table's row, the line at which each cell began. */
   cells?: number[];
   isBlock?: boolean;
+  /** HTML ignores a newline that directly follows a <pre> start tag. */
+  skipsLeadingNewline?: boolean;
   /** Gathers text that is not part of the note: a style sheet, a typed list marker, or what is hidden. */
   aside?: { text: string };
   onClose?: () => void;
@@ -48,7 +50,7 @@ export class HtmlReader implements Partial<Handler> {
     this.flushText();
     if (this.outer.push(this.scope) > LIMITS.pastedDepth) throw new Refusal("editor.pasteTooDeep", { max: LIMITS.pastedDepth });
     const { style, level, list, cells, aside } = this.scope;
-    this.scope = { style, level, list, cells, aside };
+    this.scope = { style, level, list, cells, aside, skipsLeadingNewline: tag === "pre" };
     if (aside) return;
 
     const declarations = [...this.sheet.match(tag, attributes.class), ...parseDeclarations(attributes.style ?? "")];
@@ -83,6 +85,8 @@ export class HtmlReader implements Partial<Handler> {
   }
 
   private flushText(): void {
+    if (this.scope.skipsLeadingNewline) this.text = this.text.replace(/^\r?\n/, "");
+    this.scope.skipsLeadingNewline = false;
     if (this.scope.aside) this.scope.aside.text += this.text;
     else if (this.text) this.writer.write(this.text, this.pen, this.scope.style.keepsSpace);
     this.text = "";
@@ -104,7 +108,13 @@ export class HtmlReader implements Partial<Handler> {
     if (tag === "li" || (scope.isBlock && wordLevel)) {
       const { level, item } = readItem(attributes, tag === "li" ? scope.list : undefined);
       [scope.level, writer.item] = [wordLevel || level, item];
-      scope.onClose = () => (writer.item = undefined);
+      const firstLine = writer.lines.length;
+      scope.onClose = () => {
+        writer.item = undefined;
+        // Evernote wraps each sublist in an item with no text and no marker, which must not increment the counter.
+        const isWrapper = (css["list-style"] ?? css["list-style-type"]) === "none" && writer.lines[firstLine]?.item !== item;
+        if (isWrapper && scope.list && item.number) scope.list.next = item.number;
+      };
     }
     if (tag === "input" && attributes.type?.toLowerCase() === "checkbox" && writer.item && writer.isAtStart) {
       writer.item = { list: "taskList", checked: "checked" in attributes };
