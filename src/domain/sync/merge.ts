@@ -4,6 +4,7 @@ import { isEqual } from "es-toolkit/predicate";
 import {
   declarationOf,
   nextStamp,
+  parentIdOf,
   stampDevice,
   type Author,
   type Entry,
@@ -20,6 +21,8 @@ export interface Copies {
   remote: Entry;
   /** The stamps of the copy last seen from the server. Empty if there was none. */
   base: Stamps;
+  /** The parent id of that copy, or null. */
+  baseParentId: string | null;
   seen: Seen;
 }
 
@@ -60,14 +63,15 @@ function raisedAbove(winner: Entry, beaten: Entry, author: Author): Entry {
 const raisedBadge = ({ value, changed }: Side): boolean => changed.includes("conflict") && Boolean(value?.conflictVersionId);
 
 /**
- * New writing outlives a deletion that did not see it. So does a record that was taken out of the Trash or written
- * afresh, as a restore does. A move or a pin does not.
+ * Whether `side` wins against a concurrent tombstone. It does after a content edit, a restore from the Trash or a backup,
+ * or a move away from `baseParentId`, whose deletion may have caused the tombstone. It does not after a drag or a pin.
  */
-function outlivesDeletion(side: Side): boolean {
+function outlivesDeletion(side: Side, baseParentId: string | null): boolean {
   const { entry, value, changed } = side;
   const wrote = entry.type in WRITING && changed.includes("content");
   const leftTrash = changed.includes("trash") && value?.deletedAt === null;
-  return wrote || leftTrash || raisedBadge(side) || changed.length === Object.keys(entry.stamps).length;
+  const reparented = changed.includes("placement") && baseParentId !== null && parentIdOf(entry.type, value) !== baseParentId;
+  return wrote || leftTrash || reparented || raisedBadge(side) || changed.length === Object.keys(entry.stamps).length;
 }
 
 /** The later stamp takes each group. Fields and groups that this release does not know stay as the server has them. */
@@ -92,13 +96,13 @@ function mergeGroups(mine: Side, theirs: Side, author: Author): Merged {
 }
 
 /** Settles a record three-way. */
-export function merge({ local, remote, base, seen }: Copies, author: Author): Merged {
+export function merge({ local, remote, base, baseParentId, seen }: Copies, author: Author): Merged {
   const mine = sideOf(local, base, (stamp) => hasSeen(seen, stamp));
   const theirs = sideOf(remote, base, (stamp) => stampDevice(stamp) === author.deviceId);
   const choose = (localWins: boolean): Merged => ({ entry: localWins ? raisedAbove(local, remote, author) : remote });
 
-  if (!remote.value) return choose(local.value !== null && outlivesDeletion(mine));
-  if (!local.value) return choose(!outlivesDeletion(theirs));
+  if (!remote.value) return choose(local.value !== null && outlivesDeletion(mine, baseParentId));
+  if (!local.value) return choose(!outlivesDeletion(theirs, baseParentId));
   if (declarationOf(local.type).archive) return choose(false);
 
   // Signing in never replaces the account's passcode, and an account with none takes this device's.

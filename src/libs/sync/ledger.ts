@@ -10,6 +10,7 @@ const pairsOf = (keys: readonly RecordKey[]): string[][] => keys.map(({ type, id
 export interface Standing {
   rev: number;
   base: Stamps;
+  baseParentId: string | null;
   queued: boolean;
 }
 
@@ -17,7 +18,8 @@ export async function readStandings(reader: Reader, keys: readonly RecordKey[]):
   const rows = await selectJson<[string, Standing]>(
     reader,
     `SELECT json_array((k.value ->> 0) || '/' || (k.value ->> 1), json_object(
-       'rev', ifnull(b.rev, 0), 'base', json(ifnull(b.stamps, '{}')), 'queued', json(iif(o.seq, 'true', 'false')))) AS json
+       'rev', ifnull(b.rev, 0), 'base', json(ifnull(b.stamps, '{}')), 'baseParentId', b.parent_id,
+       'queued', json(iif(o.seq, 'true', 'false')))) AS json
      FROM json_each(?) k
      LEFT JOIN sync_bases b ON b.type = k.value ->> 0 AND b.id = k.value ->> 1
      LEFT JOIN outbox o ON o.type = k.value ->> 0 AND o.id = k.value ->> 1
@@ -25,7 +27,7 @@ export async function readStandings(reader: Reader, keys: readonly RecordKey[]):
     JSON.stringify(pairsOf(keys))
   );
   const standings = new Map(rows);
-  return (key) => standings.get(keyOf(key)) ?? { rev: 0, base: {}, queued: false };
+  return (key) => standings.get(keyOf(key)) ?? { rev: 0, base: {}, baseParentId: null, queued: false };
 }
 
 /** Remembers documents as the server's copies, unless a later one is known. */
@@ -90,11 +92,14 @@ export function readQueuedHolders(reader: Reader, keys: readonly RecordKey[]): P
   );
 }
 
-/** The unsent tombstones of what these records held. */
+/** Returns the queued tombstones of the children and grandchildren of `parentIds`. */
 export function readQueuedErasures(reader: Reader, parentIds: readonly string[]): Promise<RecordKey[]> {
   return reader.select(
-    `SELECT type, id FROM outbox CROSS JOIN sync_bases b USING (type, id) CROSS JOIN records r USING (type, id)
-     WHERE r.data IS NULL AND b.parent_id IN (SELECT value FROM json_each(?))`,
+    `WITH erasures AS MATERIALIZED (
+       SELECT type, id, b.parent_id FROM outbox CROSS JOIN sync_bases b USING (type, id) CROSS JOIN records r USING (type, id)
+       WHERE r.data IS NULL),
+     children AS (SELECT type, id FROM erasures WHERE parent_id IN (SELECT value FROM json_each(?)))
+     SELECT type, id FROM children UNION SELECT type, id FROM erasures WHERE parent_id IN (SELECT id FROM children)`,
     JSON.stringify(parentIds)
   );
 }

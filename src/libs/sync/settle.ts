@@ -27,10 +27,11 @@ async function decide(tx: Transaction, arrivals: readonly Arrival[]): Promise<Se
   const standingOf = await readStandings(tx, documents);
   const stored = new Map((await tx.entries(documents)).map((entry) => [keyOf(entry), entry]));
   return arrivals.flatMap(({ document, remote }) => {
-    const { rev, base, queued } = standingOf(document);
+    const { rev, base, baseParentId, queued } = standingOf(document);
     if (document.rev <= rev) return [];
     const local = stored.get(keyOf(remote));
-    const merged = local && queued ? merge({ local, remote, base, seen: document.seen }, tx.author) : { entry: remote };
+    const merged =
+      local && queued ? merge({ local, remote, base, baseParentId, seen: document.seen }, tx.author) : { entry: remote };
     return [{ ...merged, local, remote, queued }];
   });
 }
@@ -42,12 +43,12 @@ async function holdOnToParts(tx: Transaction, ids: readonly string[]): Promise<v
   await tx.apply(wanted, { fresh: true });
 }
 
-/** A note that comes back after being deleted here takes back what the server still has of its parts. */
-async function takeBackParts(tx: Transaction, noteIds: readonly string[]): Promise<void> {
-  if (noteIds.length === 0) return;
-  const parts = await readQueuedErasures(tx, noteIds);
-  await removeFrom(tx, "outbox", parts);
-  await wantAgain(tx, parts);
+/** Drops the queued tombstones of the descendants of `revivedIds`, and marks those records to be fetched again. */
+async function cancelDescendantErasures(tx: Transaction, revivedIds: readonly string[]): Promise<void> {
+  if (revivedIds.length === 0) return;
+  const descendants = await readQueuedErasures(tx, revivedIds);
+  await removeFrom(tx, "outbox", descendants);
+  await wantAgain(tx, descendants);
 }
 
 /** Stores records from the server, merged with the changes that wait here, and keeps every text that they replace. */
@@ -73,9 +74,9 @@ export async function settle(tx: Transaction, arrivals: readonly Arrival[]): Pro
   }
 
   const deletedThere = all.filter(({ entry, remote }) => entry.value && !remote.value);
-  const deletedHere = notes.filter(({ local }) => local?.value === null);
+  const deletedHere = all.filter(({ entry, local }) => entry.value && local?.value === null);
   const recovered = idsOf([...deletedThere, ...deletedHere.filter(({ queued }) => queued)]);
   await holdOnToParts(tx, idsOf(deletedThere));
-  await takeBackParts(tx, idsOf(deletedHere));
+  await cancelDescendantErasures(tx, idsOf(deletedHere));
   await tx.update("notes", recovered, { deletedAt: null });
 }

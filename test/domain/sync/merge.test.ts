@@ -27,7 +27,16 @@ const edited = (deviceId, steps) =>
   }, BASE);
 
 const mergeOn = (deviceId, local, remote) =>
-  merge({ local, remote, base: BASE.stamps, seen: withSeen(Object.values(BASE.stamps), remote.stamps) }, { deviceId, now: 0 });
+  merge(
+    {
+      local,
+      remote,
+      base: BASE.stamps,
+      baseParentId: BASE.value.boardId,
+      seen: withSeen(Object.values(BASE.stamps), remote.stamps),
+    },
+    { deviceId, now: 0 }
+  );
 
 const forAnyTwoCopies = (check) =>
   fc.assert(

@@ -2,10 +2,11 @@ import { millisecondsInDay as DAY } from "date-fns/constants";
 import { expect, test } from "vitest";
 
 import { draftOf } from "@/domain/records";
+import { trashBoard } from "@/store/boards/actions";
 import { keepPendingVersions } from "@/store/history/keep";
-import { deleteForever, trashNotes } from "@/store/trash/actions";
+import { deleteForever, restoreFromTrash, trashNotes } from "@/store/trash/actions";
 
-import { aNote, anAlarm, anAttachment } from "../../support/library";
+import { aBoard, aNote, anAlarm, anAttachment } from "../../support/library";
 import {
   allOn,
   change,
@@ -170,3 +171,38 @@ test.each([
     expect(await allOn(app, "alarms")).toHaveLength(1);
   }
 });
+
+test("a restored board keeps its notes, alarms and versions when an offline device deletes it forever", async () => {
+  const { a, b } = await twoDevices({ alarms: [anAlarm("n")] });
+  await write(a, "v2");
+  await a.dispatch(keepPendingVersions());
+  await a.dispatch(trashBoard(aBoard()));
+  await syncAll(a, b);
+  a.network.setOnline(false);
+  await b.dispatch(restoreFromTrash({ type: "boards", id: "home", title: "Home" }));
+  await syncAll(b);
+  await a.dispatch(deleteForever(["home"]));
+
+  await syncAll(a, b);
+  for (const app of [a, b]) {
+    expect(await textOn(app)).toBe("v2");
+    expect(await textsInHistory(app)).toEqual(["v2", "v1"]);
+    expect(await allOn(app, "alarms")).toHaveLength(1);
+  }
+});
+
+test.each(["deleter", "mover"])(
+  "a moved note survives the deletion of its previous board, when the %s syncs first",
+  async (first) => {
+    const { a, b } = await twoDevices({ boards: [aBoard(), aBoard({ id: "work" })], alarms: [anAlarm("n")] });
+    for (const app of [a, b]) app.network.setOnline(false);
+    await change(b, (tx) => tx.update("notes", ["n"], { boardId: "work" }));
+    await change(a, (tx) => tx.erase("boards", ["home"]));
+
+    await syncAll(...(first === "deleter" ? [a, b] : [b, a]));
+    for (const app of [a, b]) {
+      expect(await noteOn(app)).toMatchObject({ boardId: "work", deletedAt: null });
+      expect(await allOn(app, "alarms")).toHaveLength(1);
+    }
+  }
+);
