@@ -4,6 +4,7 @@ import { openDatabaseAsync } from "expo-sqlite";
 import { customRandom } from "nanoid";
 
 import { connect } from "../database";
+import { getHardwareId } from "../device";
 import { releaseCloud } from "../firebase/settings";
 import { deviceMedia } from "../media/deviceMedia";
 import { deviceNotifier } from "../notifier";
@@ -15,6 +16,7 @@ export function deviceAdapters(): Adapters {
   return {
     now: () => Date.now(),
     newId: customRandom(ID_ALPHABET, 16, (size) => getRandomValues(new Uint8Array(size))),
+    getHardwareId,
     openDatabase: () => connect(openDatabaseAsync("corkbell.db")),
     keyValues: AsyncStorage,
     media: deviceMedia(),

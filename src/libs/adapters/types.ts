@@ -10,6 +10,7 @@ import type { Notifier } from "../notifier/types";
 export interface Adapters {
   now(): number;
   newId(): string;
+  getHardwareId(): Promise<string | null>;
   openDatabase(): Promise<Sql>;
   /** Small device state only: Android cannot read a value of over 2 MB back from it. */
   keyValues: Storage;

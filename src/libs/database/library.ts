@@ -37,16 +37,23 @@ export interface Library {
 interface Sources {
   now(): number;
   newId(): string;
+  getHardwareId?(): Promise<string | null>;
+}
+
+/** Returns the id for this device's stamps. A database that was copied from other hardware gets a new one. */
+async function loadDeviceId(sql: Sql, sources: Sources): Promise<string> {
+  const stored = await new Reader(sql).deviceValue<{ deviceId: string; hardwareId: string | null }>("identity");
+  const hardwareId = (await sources.getHardwareId?.()) ?? null;
+  if (stored && (hardwareId === null || hardwareId === stored.hardwareId)) return stored.deviceId;
+  const deviceId = sources.newId();
+  await sql.run("INSERT OR REPLACE INTO device_state VALUES ('identity', ?)", JSON.stringify({ deviceId, hardwareId }));
+  return deviceId;
 }
 
 async function prepare(sql: Sql, sources: Sources): Promise<string> {
   await migrate(sql);
   await sql.script("PRAGMA journal_mode = WAL; PRAGMA cache_size = -16000; PRAGMA temp_store = MEMORY;");
-  const stored = await new Reader(sql).deviceValue<string>("deviceId");
-  if (stored) return stored;
-  const deviceId = sources.newId();
-  await sql.run("INSERT INTO device_state VALUES ('deviceId', ?)", JSON.stringify(deviceId));
-  return deviceId;
+  return loadDeviceId(sql, sources);
 }
 
 export async function openLibrary(sql: Sql, sources: Sources): Promise<Library> {
