@@ -17,7 +17,7 @@ const COARSE_UPDATES: Location.LocationTaskOptions = {
 
 interface RegionEvent {
   eventType: Location.GeofencingEventType;
-  region: { identifier: string };
+  region: { identifier: string; state: Location.GeofencingRegionState };
 }
 
 export const locator: Locator = {
@@ -65,8 +65,10 @@ export const locator: Locator = {
   },
 
   listen(listener) {
-    defineTask<RegionEvent>(REGIONS_TASK, ({ data, error }) => {
+    defineTask<RegionEvent>(REGIONS_TASK, async ({ data, error }) => {
       if (error) return listener({ kind: "failed" });
+      // On iOS, expo-location reports a transition to the Unknown state as an Exit event.
+      if (data.region.state === Location.GeofencingRegionState.Unknown) return;
       const inside = data.eventType === Location.GeofencingEventType.Enter;
       return listener({ kind: "region", regionId: data.region.identifier, inside });
     });

@@ -5,6 +5,7 @@ import { Platform } from "./react-native";
 
 export const Accuracy = { Lowest: 1, Low: 2, Balanced: 3, High: 4, Highest: 5, BestForNavigation: 6 };
 export const GeofencingEventType = { Enter: 1, Exit: 2 };
+export const GeofencingRegionState = { Unknown: 0, Inside: 1, Outside: 2 };
 export const PermissionStatus = { GRANTED: "granted", UNDETERMINED: "undetermined", DENIED: "denied" };
 
 const REGION_LIMIT = { ios: 20, android: 100 };

@@ -4,7 +4,7 @@ import { commit } from "@/store/commit";
 import { savePlace } from "@/store/places/actions";
 import { selectPlacesNeedAttention } from "@/store/places/slice";
 
-import { phone } from "../../fakes/packages/expo-location";
+import { GeofencingEventType, GeofencingRegionState, phone } from "../../fakes/packages/expo-location";
 import { runTask } from "../../fakes/packages/expo-task-manager";
 import { setAppState } from "../../fakes/packages/react-native";
 import { aPlace, MARKET, northOfMarket } from "../../support/places";
@@ -210,4 +210,11 @@ test("a circle on the date line rings from either side of it", async () => {
   });
   await device.goTo({ lat: -16.8, lng: -179.9995 });
   expect(device.rung).toMatchObject([{ noteId: "milk" }]);
+});
+
+test("an iOS Exit event with the Unknown region state does not ring a leave reminder", async () => {
+  const device = await phoneWith([aPlace("milk", { trigger: "leave" })], { os: "ios", at: MARKET });
+  const region = { ...phone.monitored[0].region, state: GeofencingRegionState.Unknown };
+  await runTask(phone.regionsTask, { data: { eventType: GeofencingEventType.Exit, region } });
+  expect(device.rung).toEqual([]);
 });
