@@ -1,4 +1,5 @@
 import { refreshAlarms } from "./alarms/watch";
+import { watchLockedNotifications } from "./lock/notifications";
 import { reconcilePlaces } from "./places/reconcile";
 import type { AppThunk } from "./root";
 import { syncInBackground } from "./sync/watch";
@@ -9,6 +10,8 @@ const STEPS: (() => AppThunk<Promise<unknown>>)[] = [syncInBackground, refreshAl
 /** What a closed phone does when the system wakes the app. A step that fails does not hold up the next. */
 export const refreshInBackground = (): AppThunk<Promise<boolean>> => async (dispatch) => {
   let succeeded = true;
+  const unsubscribe = dispatch(watchLockedNotifications);
   for (const step of STEPS) await dispatch(step()).catch(() => (succeeded = false));
+  unsubscribe();
   return succeeded;
 };

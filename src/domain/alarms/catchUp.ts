@@ -1,10 +1,11 @@
 import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
-import { uniqBy } from "es-toolkit/array";
+import { differenceBy, uniqBy } from "es-toolkit/array";
 
 import type { Alarm } from "../records";
 import { alarmIdOf, bookingOf, isBooked, type Booking } from "./booking";
 import { sourceOf, type Ledger } from "./ledger";
-import { comingAfter } from "./occurrences";
+import { comingAfter, findLastOccurrence } from "./occurrences";
+import { findDueBeforePull, type PulledAlarm } from "./pulled";
 import { nextIn, seriesOf } from "./series";
 import { repeats, ringsOf } from "./trigger";
 import { instantOf } from "./wall";
@@ -17,6 +18,8 @@ interface Evidence {
   followsZone: boolean;
   pending: readonly { id: string }[];
   delivered: readonly { id: string; at: number }[];
+  /** Notifications that were due before this time may have been dropped by a reboot. 0 if none were. */
+  droppedBefore: number;
 }
 
 /** A booking's latest occurrence that has come, and whether the system rang it. */
@@ -52,9 +55,7 @@ function wentByUnbooked(alarms: readonly Alarm[], { booked, gapFrom }: Ledger, n
   const coming = comingAfter(now);
   return alarms.flatMap((alarm) =>
     seriesOf(alarm).flatMap((series) => {
-      const next = coming(series);
-      let latest;
-      for (let wall = nextIn(series, gapFrom - 1); wall < next; wall = nextIn(series, wall)) latest = wall;
+      const latest = findLastOccurrence(series, nextIn(series, gapFrom - 1), coming(series));
       return latest === undefined || isBooked(booked, alarm.id, latest) ? [] : [bookingOf(alarm, latest)];
     })
   );
@@ -62,29 +63,40 @@ function wentByUnbooked(alarms: readonly Alarm[], { booked, gapFrom }: Ledger, n
 
 /**
  * Enters what has come since the last look, and drops what belongs to none of the `active` alarms. `overdue` is what
- * lately came without ringing: the system held it up, or a flight skipped its time.
+ * lately came without ringing: the system delayed or dropped it, a time zone change skipped it, or it was `pulled` late.
  */
 export function catchUp(
   ledger: Ledger,
   active: readonly Alarm[],
   now: number,
-  system: Evidence
+  system: Evidence,
+  pulled: readonly PulledAlarm[]
 ): { ledger: Ledger; overdue: Booking[] } {
   const activeIds = new Set<string | undefined>(active.map(({ id }) => id)).add(undefined);
   const isWanted = (booking: Booking): boolean => activeIds.has(alarmIdOf(booking));
   // What seems to have come in the future was entered under a clock that has since been corrected.
   const hasCome = ({ at }: Booking): boolean => at <= now;
   const isRecent = ({ at }: Booking): boolean => at > now - REMEMBERED_MS;
+  const wasDropped = ({ id, at }: Booking): boolean =>
+    at < system.droppedBefore && !system.delivered.some((ring) => ring.id === id);
 
-  const outcomes = ledger.booked.flatMap((booking) => latestOf(booking, now, system) ?? []);
+  const bookedOutcomes = ledger.booked.flatMap((booking) => latestOf(booking, now, system) ?? []);
+  const createdAt = ledger.createdAt ?? now;
+  const pulledLate = differenceBy(
+    findDueBeforePull(pulled, Math.max(createdAt, now - REMEMBERED_MS), now),
+    [...bookedOutcomes.map((outcome) => outcome.came), ...ledger.passed],
+    (booking) => `${alarmIdOf(booking)} ${booking.wall}`
+  );
+  const outcomes = [...bookedOutcomes, ...pulledLate.map((booking) => ({ came: booking, rang: false }))];
   const came = [...outcomes.map((outcome) => outcome.came), ...wentByUnbooked(active, ledger, now)];
   const unanswered = [...came, ...ledger.unanswered].filter((each) => hasCome(each) && isWanted(each) && each.noteId !== null);
   return {
     overdue: outcomes.flatMap((outcome) =>
-      !outcome.rang && isWanted(outcome.came) && isRecent(outcome.came) ? [outcome.came] : []
+      (!outcome.rang || wasDropped(outcome.came)) && isWanted(outcome.came) && isRecent(outcome.came) ? [outcome.came] : []
     ),
     ledger: {
       ...ledger,
+      createdAt,
       timers: ledger.timers.filter((timer) => !hasCome(timer) && isWanted(timer)),
       passed: [...came, ...ledger.passed].filter((each) => each.kind !== "timer" && hasCome(each) && isRecent(each)),
       unanswered: uniqBy(

@@ -23,11 +23,24 @@ export interface Ledger {
   unanswered: Booking[];
   /** The deliveries last snoozed. A phone may report one answer twice. */
   snoozed: string[];
+  /** The time of the first reconcile. Earlier occurrences are never reported as missed. */
+  createdAt: number | null;
+  /** The latest server timestamp among the alarms that have been reconciled. */
+  syncCursor: number;
 }
 
 export type Delivery = Pick<Booking, "id" | "noteId" | "at">;
 
-export const EMPTY_LEDGER: Ledger = { booked: [], gapFrom: null, timers: [], passed: [], unanswered: [], snoozed: [] };
+export const EMPTY_LEDGER: Ledger = {
+  booked: [],
+  gapFrom: null,
+  timers: [],
+  passed: [],
+  unanswered: [],
+  snoozed: [],
+  createdAt: null,
+  syncCursor: 0,
+};
 
 /** The same for all notifications of one alarm. */
 export const sourceOf = (notification: { id: string }): string => alarmIdOf(notification) ?? notification.id;

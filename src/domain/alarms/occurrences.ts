@@ -19,6 +19,13 @@ export function comingAfter(now: number): (series: Series) => Wall {
   };
 }
 
+/** Returns the last occurrence of `series` in the range from `first` up to but excluding `end`. */
+export function findLastOccurrence(series: Series, first: Wall, end: Wall): Wall | undefined {
+  let last;
+  for (let wall = first; wall < end; wall = nextIn(series, wall)) last = wall;
+  return last;
+}
+
 /** When an alarm next rings, or `NEVER`. */
 export const nextOf = (schedule: Schedule, now: number): Wall => Math.min(...seriesOf(schedule).map(comingAfter(now)));
 

@@ -1,5 +1,6 @@
+import type { PulledAlarm } from "@/domain/alarms/pulled";
 import type { NoteFace } from "@/domain/notes/face";
-import type { Alarm } from "@/domain/records";
+import { stampDevice, stampTime, type Alarm, type Stamp } from "@/domain/records";
 
 import type { Commit } from "./library";
 import type { Reader } from "./reader";
@@ -12,6 +13,31 @@ export function readActiveAlarms(reader: Reader): Promise<Alarm[]> {
     `SELECT r.data AS json FROM records r CROSS JOIN live_faces f ON f.id = r.parent_id
      WHERE r.type = 'alarms' AND r.data ->> 'active' ORDER BY r.id`
   );
+}
+
+/**
+ * Returns the active alarms that another device changed and whose server timestamp is after `syncCursor`, and the next
+ * cursor. An alarm whose note has not arrived yet does not advance the cursor.
+ */
+export async function readPulledAlarms(
+  reader: Reader,
+  syncCursor: number,
+  deviceId: string
+): Promise<{ pulled: PulledAlarm[]; syncCursor: number }> {
+  const rows = await selectJson<{ alarm: Alarm; stamp: Stamp; syncedAt: number; isLive: number }>(
+    reader,
+    `SELECT json_object('alarm', json(r.data), 'stamp', (SELECT max(value) FROM json_each(r.stamps)), 'syncedAt', b.synced_at,
+       'isLive', EXISTS (SELECT 1 FROM live_faces WHERE id = f.id)) AS json
+     FROM sync_bases b CROSS JOIN records r USING (type, id) CROSS JOIN faces f ON f.id = r.parent_id
+     WHERE b.type = 'alarms' AND b.synced_at > ?`,
+    syncCursor
+  );
+  return {
+    pulled: rows
+      .filter(({ alarm, stamp, isLive }) => alarm.active && isLive && stampDevice(stamp) !== deviceId)
+      .map(({ alarm, stamp }) => ({ alarm, changedAt: stampTime(stamp) })),
+    syncCursor: Math.ceil(rows.reduce((latest, { syncedAt }) => Math.max(latest, syncedAt), syncCursor)),
+  };
 }
 
 /** The faces of those of the notes that are outside the Trash. */

@@ -1,4 +1,5 @@
 import { once } from "es-toolkit/function";
+import { getUptimeAsync } from "expo-device";
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 
@@ -97,6 +98,7 @@ export function deviceNotifier(): Notifier {
       await Notifications.scheduleNotificationAsync(requestInput(message));
     },
     delivered: async () => (await Notifications.getPresentedNotificationsAsync()).map(ringOf),
+    getDroppedBefore: async () => (Platform.OS === "android" ? Date.now() - (await getUptimeAsync()) : 0),
     dismiss: (id) => Notifications.dismissNotificationAsync(id),
     listen({ onRing, onAnswer }) {
       const answered = (response: Notifications.NotificationResponse | null): void => {

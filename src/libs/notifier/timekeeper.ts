@@ -52,6 +52,7 @@ export function timekeeper({ now, present }: Host): Omit<Notifier, "permission" 
     },
     notifyNow: async (message) => deliver(message, now()),
     delivered: async () => Array.from(tray.values(), ({ ring }) => ring),
+    getDroppedBefore: async () => 0,
     async dismiss(id) {
       tray.get(id)?.remove?.();
       tray.delete(id);

@@ -44,6 +44,8 @@ export interface Notifier {
   notifyNow(message: Message): Promise<void>;
   /** What has rung and still lies in the system's tray. */
   delivered(): Promise<Ring[]>;
+  /** The time of the last boot, on a system that drops due notifications when it boots. Otherwise 0. */
+  getDroppedBefore(): Promise<number>;
   dismiss(id: string): Promise<void>;
   listen(listener: NotifierListener): () => void;
 }

@@ -6,7 +6,8 @@ import { EMPTY_LEDGER, type Ledger } from "@/domain/alarms/ledger";
 import { planNotifications } from "@/domain/alarms/plan";
 import { repeats } from "@/domain/alarms/trigger";
 import type { NoteFace } from "@/domain/notes/face";
-import { readActiveAlarms, readLiveFaces } from "@/libs/database/alarms";
+import { readActiveAlarms, readLiveFaces, readPulledAlarms } from "@/libs/database/alarms";
+import { isInFront } from "@/libs/foreground";
 import { t } from "@/libs/i18n";
 import { evictTimeZoneCache } from "@/libs/locale/zone";
 import { makePending } from "@/libs/notifier/makePending";
@@ -34,19 +35,23 @@ export const reconcileAlarms = (amend: (ledger: Ledger, now: number) => Ledger =
   inTurn(async (dispatch, _getState, services) => {
     const { library, notifier } = services;
     evictTimeZoneCache();
-    const { stored, alarms } = await library.read(async (reader) => ({
-      stored: (await reader.deviceValue<Ledger>(LEDGER)) ?? EMPTY_LEDGER,
-      alarms: await readActiveAlarms(reader),
-    }));
-    const [permission, delivered, pending] = await Promise.all([
+    const { stored, alarms, pulled, syncCursor } = await library.read(async (reader) => {
+      const ledger = (await reader.deviceValue<Ledger>(LEDGER)) ?? EMPTY_LEDGER;
+      const syncState = await readPulledAlarms(reader, ledger.syncCursor, library.deviceId);
+      return { stored: ledger, alarms: await readActiveAlarms(reader), ...syncState };
+    });
+    const [permission, delivered, pending, droppedBefore] = await Promise.all([
       notifier.permission(),
       // The tray only settles doubts after a flight, so scheduling goes on without it.
       notifier.delivered().catch(() => []),
       notifier.pending(),
+      // In the foreground the Missed list shows dropped notifications, so they are not posted again.
+      isInFront() ? 0 : notifier.getDroppedBefore(),
     ]);
     const now = services.now();
 
-    const caughtUp = catchUp(stored, alarms, now, { followsZone: notifier.followsZone, pending, delivered });
+    const evidence = { followsZone: notifier.followsZone, pending, delivered, droppedBefore };
+    const caughtUp = catchUp({ ...stored, syncCursor }, alarms, now, evidence, pulled);
     const amended = amend(caughtUp.ledger, now);
     const plan = planNotifications(alarms, amended, now);
     const faces = await library.read((reader) =>

@@ -1,14 +1,13 @@
 import { isSameDay } from "date-fns/isSameDay";
 import { debounce, once } from "es-toolkit/function";
 
-import { changesOf } from "@/domain/records";
 import { coalesce } from "@/libs/async/coalesce";
-import type { Commit } from "@/libs/database";
 import { changesAlarms, rewordsAlarms } from "@/libs/database/alarms";
 import { isInFront, onEnterFront, onLeaveFront } from "@/libs/foreground";
 import { evictTimeZoneCache } from "@/libs/locale/zone";
 
 import { reportFailure } from "../feedback/report";
+import { watchLockedNotifications } from "../lock/notifications";
 import type { AppThunk, Watcher } from "../root";
 import { askToNotify } from "./actions";
 import { answerRing } from "./answer";
@@ -23,16 +22,6 @@ const CLOCK_CHECK_MS = 20_000;
 export const refreshAlarms = (): AppThunk => async (dispatch) => {
   await Promise.all([dispatch(reconcileAlarms()), dispatch(reconcileCalendar())]);
 };
-
-/** What rang before its note was locked must not go on showing the note's text in the tray. */
-const hideNewlyLocked =
-  ({ changes }: Commit): AppThunk =>
-  async (_dispatch, _getState, { notifier }) => {
-    const locked = changesOf("notes", changes).filter(({ before, after }) => after?.locked && before?.locked === false);
-    for (const { id, noteId } of locked.length > 0 ? await notifier.delivered() : []) {
-      if (locked.some((change) => change.id === noteId)) await notifier.dismiss(id);
-    }
-  };
 
 export const watchAlarms: Watcher = (dispatch, getState, { library, notifier, now }) => {
   const report = (error: unknown): void => void dispatch(reportFailure(error));
@@ -53,8 +42,10 @@ export const watchAlarms: Watcher = (dispatch, getState, { library, notifier, no
   const askOnce = once(() => void dispatch(askToNotify()).catch(report));
   const refreshAfterTyping = debounce(refresh, TYPING_PAUSE_MS);
 
-  async function arrive(): Promise<void> {
+  async function openMissedNote(): Promise<void> {
     await refresh();
+    // iOS also mounts the app for a background launch, where opening the note would dismiss an unseen notification.
+    if (!isInFront()) return;
     const [delivery, ...others] = selectMissed(getState());
     if (delivery && others.length === 0 && isSameDay(delivery.at, now()) && !cameByNotification) {
       dispatch(openingSet({ delivery, asked: false }));
@@ -78,12 +69,12 @@ export const watchAlarms: Watcher = (dispatch, getState, { library, notifier, no
         dispatch(answerRing(ring, answer)).catch(report);
       },
     }),
+    dispatch(watchLockedNotifications),
     library.subscribe((commit) => {
-      dispatch(hideNewlyLocked(commit)).catch(report);
       if (changesAlarms(commit)) void refresh();
       else if (rewordsAlarms(commit)) void (isInFront() ? refreshAfterTyping() : refresh());
     }),
-    onEnterFront(() => void arrive()),
+    onEnterFront(() => void openMissedNote()),
     onLeaveFront(() => {
       cameByNotification = false;
       refreshAfterTyping.flush();
@@ -91,6 +82,6 @@ export const watchAlarms: Watcher = (dispatch, getState, { library, notifier, no
     refreshAfterTyping.cancel,
     () => clearInterval(clockCheck),
   ];
-  void arrive();
+  void openMissedNote();
   return () => stops.forEach((stop) => stop());
 };

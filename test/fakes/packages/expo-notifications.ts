@@ -1,6 +1,7 @@
 // A phone's notification system, with the habits read in expo-notifications' source. It follows `Date` and `TZ`.
 import { vi } from "vitest";
 
+import { system } from "./expo-device";
 import { Platform } from "./react-native";
 
 export const SchedulableTriggerInputTypes = Object.fromEntries(
@@ -45,6 +46,7 @@ function deliver(request) {
 export const phone = {
   reset(os = "ios") {
     Platform.OS = os;
+    system.bootTime = 0;
     Object.assign(phone, { status: "granted", pending: new Map(), tray: new Map(), channels: new Map(), rung: [] });
     Object.assign(phone, { buttons: [], scheduleCalls: 0, lastResponse: null });
     received.clear();
@@ -68,7 +70,12 @@ export const phone = {
     if (Platform.OS === "ios") phone.reboot();
   },
 
-  reboot: () => [...phone.pending.values()].forEach(({ request }) => arm(request)),
+  /** Triggers that are past due are dropped. Android also clears its tray. */
+  reboot() {
+    system.bootTime = Date.now();
+    if (Platform.OS === "android") phone.tray.clear();
+    for (const { request } of [...phone.pending.values()]) arm(request);
+  },
 
   /** Android's timers go, and the library's list stays. */
   loseTimers: () => phone.pending.forEach((entry) => (entry.next = Infinity)),
