@@ -3,6 +3,7 @@ import { setAppState } from "react-native";
 import { beforeEach, describe, expect, test } from "vitest";
 
 import { recogniseOwner } from "@/libs/biometrics";
+import { duplicateBoard } from "@/store/boards/actions";
 import { setLocked } from "@/store/lock/actions";
 import { watchLock } from "@/store/lock/gate";
 import {
@@ -122,4 +123,14 @@ test("the device's own code stands in for a face only when asked to", async () =
   Object.assign(device, { level: SecurityLevel.BIOMETRIC_STRONG, holderHas: "deviceCode" });
   expect(await recogniseOwner({ orDeviceCode: false })).toBe(false);
   expect(await recogniseOwner({ orDeviceCode: true })).toBe(true);
+});
+
+test.each([
+  [false, 1],
+  [true, 2],
+])("duplicating a board with a locked note needs the Lock Gate (passed: %s)", async (passed, boardCount) => {
+  const app = await start("4821");
+  await app.dispatch(setLocked(["n"], true));
+  await answering(app, duplicateBoard("home"), "gate", passed);
+  expect(await app.read((reader) => reader.all("boards"))).toHaveLength(boardCount);
 });

@@ -8,7 +8,8 @@ import { mediaKeysOf, RECORD_TYPES } from "@/domain/records";
 import { Refusal } from "@/domain/refusal";
 
 import type { Library, Reader } from "../database";
-import { countRecords, eachPage, readHiddenBy, readLockedNoteIds, readNotesUsing } from "../database/backup";
+import { countRecords, eachPage, readHiddenBy, readNotesUsing } from "../database/backup";
+import { readLockedNoteIds } from "../database/faces";
 import { CHUNK_BYTES, eachChunk, fileFromBytes, type LocalFile } from "../files/file";
 import { titleOf } from "../i18n";
 import type { MediaStore } from "../media";

@@ -30,10 +30,6 @@ export async function countRecords(reader: Reader): Promise<number> {
   return (await selectJson<number>(reader, "SELECT count(*) AS json FROM records WHERE data IS NOT NULL"))[0] ?? 0;
 }
 
-/** Those in the Trash too. */
-export const readLockedNoteIds = (reader: Reader): Promise<string[]> =>
-  selectJson(reader, "SELECT json_quote(id) AS json FROM records WHERE type = 'notes' AND data ->> 'locked'");
-
 /** Tells what these notes hide: themselves, all that depends on them, and a tag that no other note carries. */
 export async function readHiddenBy(reader: Reader, noteIds: readonly string[]): Promise<(key: RecordKey) => boolean> {
   const notes = noteIds.map((id): RecordKey => ({ type: "notes", id }));

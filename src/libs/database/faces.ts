@@ -50,7 +50,12 @@ export function removeFaces(tx: Transaction, noteIds: readonly string[]): Promis
   return runOver(tx, "DELETE FROM faces WHERE id IN (SELECT value FROM json_each(?))", noteIds);
 }
 
+export function readLockedNoteIdsOnBoard(reader: Reader, boardId: string): Promise<string[]> {
+  const source = "SELECT json_quote(id) AS json FROM faces WHERE board_id = ? AND deleted_at IS NULL AND face ->> 'locked'";
+  return selectJson(reader, source, boardId);
+}
+
 /** Every locked note, those in the Trash included. */
-export function lockedNoteIds(reader: Reader): Promise<string[]> {
+export function readLockedNoteIds(reader: Reader): Promise<string[]> {
   return selectJson(reader, "SELECT json_quote(id) AS json FROM faces WHERE face ->> 'locked'");
 }

@@ -1,10 +1,11 @@
-import { lockedNoteIds } from "@/libs/database/faces";
-
 import { passLockGate } from "../lock/gate";
+import { hasLockedNotes, selectPasscodeHash } from "../lock/passcode";
 import type { AppThunk } from "../root";
 
-/** For what would give whoever holds the device a way to its locked notes. With none, nothing is asked. */
-export const passGateIfAnyLocked =
-  (): AppThunk<Promise<boolean>> =>
-  async (dispatch, _getState, { library }) =>
-    (await library.read(lockedNoteIds)).length === 0 || dispatch(passLockGate());
+/** Shows the Lock Gate if the library has a locked note. Resolves to false if the user cancels. */
+export const passGateIfAnyLocked = (): AppThunk<Promise<boolean>> => async (dispatch) =>
+  !(await dispatch(hasLockedNotes())) || dispatch(passLockGate());
+
+/** In this state, a signed-out device without biometrics would let anyone set the first passcode. */
+export const hasLockedNotesWithoutPasscode = (): AppThunk<Promise<boolean>> => async (dispatch, getState) =>
+  selectPasscodeHash(getState()) === null && dispatch(hasLockedNotes());

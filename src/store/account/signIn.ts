@@ -5,8 +5,9 @@ import { explain, t } from "@/libs/i18n";
 import { presentPasskey } from "@/libs/passkeys";
 
 import { noticeShown } from "../feedback/slice";
+import { choosePasscode } from "../lock/passcode";
 import type { AppThunk } from "../root";
-import { passGateIfAnyLocked } from "./lockedNotes";
+import { hasLockedNotesWithoutPasscode, passGateIfAnyLocked } from "./lockedNotes";
 import { restoreAccount } from "./saved";
 import { callServer, openServer } from "./server";
 import { setAccount } from "./session";
@@ -28,8 +29,11 @@ const guardLockedNotes =
   (uid: string): AppThunk =>
   async (dispatch, getState) => {
     await dispatch(restoreAccount());
-    if (uid === selectLastUid(getState())) return;
-    if (!(await dispatch(passGateIfAnyLocked()))) throw new Refusal("account.lockedNotes");
+    // The account's other devices may have no biometrics, so locked notes need a passcode before they sync.
+    const allowed = (await dispatch(hasLockedNotesWithoutPasscode()))
+      ? await dispatch(choosePasscode())
+      : uid === selectLastUid(getState()) || (await dispatch(passGateIfAnyLocked()));
+    if (!allowed) throw new Refusal("account.lockedNotes");
   };
 
 const enter =

@@ -3,9 +3,11 @@ import { Refusal } from "@/domain/refusal";
 import { t } from "@/libs/i18n";
 
 import { noticeShown } from "../feedback/slice";
+import { passLockGate } from "../lock/gate";
 import type { AppThunk } from "../root";
 import { leaveAccount } from "../sync/account";
 import { syncNow } from "../sync/link";
+import { hasLockedNotesWithoutPasscode } from "./lockedNotes";
 import { callServer, openServer } from "./server";
 import { setAccount } from "./session";
 import { signInProblemSet } from "./slice";
@@ -26,6 +28,8 @@ export const endSession =
 export const signOut =
   (notes: NotesChoice): AppThunk =>
   async (dispatch) => {
+    const needsGate = notes === "keep" && (await dispatch(hasLockedNotesWithoutPasscode()));
+    if (needsGate && !(await dispatch(passLockGate()))) return;
     await dispatch(endSession(notes));
     dispatch(noticeShown({ text: t("account.signOut.done") }));
   };

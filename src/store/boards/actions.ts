@@ -3,9 +3,11 @@ import { checkedName, withSuffix } from "@/domain/names";
 import { draftOf, type Board } from "@/domain/records";
 import type { Transaction } from "@/libs/database";
 import { copiesOf } from "@/libs/database/copies";
+import { readLockedNoteIdsOnBoard } from "@/libs/database/faces";
 import { t } from "@/libs/i18n";
 
 import { commit } from "../commit";
+import { passLockGateFor } from "../lock/gate";
 import { loadCurrentBoard, openBoard } from "../openBoard/load";
 import type { AppThunk } from "../root";
 import { selectBoards } from "./selectors";
@@ -54,8 +56,10 @@ export const moveBoard =
 
 export const duplicateBoard =
   (id: string): AppThunk =>
-  (dispatch, getState) =>
-    dispatch(
+  async (dispatch, getState, { library }) => {
+    const lockedIds = await library.read((reader) => readLockedNoteIdsOnBoard(reader, id));
+    if (!(await dispatch(passLockGateFor(lockedIds)))) return;
+    await dispatch(
       commit(async (tx) => {
         const [copy, ...held] = await copiesOf(tx, [{ type: "boards", id }]);
         if (copy?.type !== "boards" || !copy.value) return;
@@ -65,6 +69,7 @@ export const duplicateBoard =
         await placeBoard(tx, copy.id, boards, boards.findIndex((board) => board.id === id) + 1);
       })
     );
+  };
 
 export const trashBoard =
   ({ id, name }: Pick<Board, "id" | "name">): AppThunk =>

@@ -1,7 +1,7 @@
 import { hashPasscode, matchesPasscode } from "@/domain/lock/passcode";
 import { afterWaiting, afterWrongTry, NO_TRIES, type Tries } from "@/domain/lock/tries";
 import { Refusal } from "@/domain/refusal";
-import { lockedNoteIds } from "@/libs/database/faces";
+import { readLockedNoteIds } from "@/libs/database/faces";
 import { t } from "@/libs/i18n";
 
 import type { AppThunk, RootState } from "../root";
@@ -53,10 +53,10 @@ export const savePasscode =
     await dispatch(changeTries(() => NO_TRIES));
   };
 
-const hasLockedNotes =
+export const hasLockedNotes =
   (): AppThunk<Promise<boolean>> =>
   async (_dispatch, _getState, { library }) =>
-    (await library.read(lockedNoteIds)).length > 0;
+    (await library.read(readLockedNoteIds)).length > 0;
 
 /** Sets or changes the passcode. A first passcode opens notes that biometrics guard, so that passes the gate too. */
 export const choosePasscode = (): AppThunk<Promise<boolean>> => async (dispatch, getState) => {

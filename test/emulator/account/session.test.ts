@@ -10,9 +10,11 @@ import { requestSignInCode } from "@/store/account/signIn";
 import { deleteAccount, signOut } from "@/store/account/signOut";
 import { selectAccount, selectSignInProblem } from "@/store/account/slice";
 import { watchAccount } from "@/store/account/watch";
+import { savePasscode } from "@/store/lock/passcode";
 import { selectLockPrompt } from "@/store/lock/slice";
 
 import { create } from "../../fakes/packages/react-native-passkeys";
+import { answeringPrompts } from "../../store/backup/support";
 import { anotherCode, withCode } from "../../support/codes";
 import { aBoard, aNote, saveRecords } from "../../support/library";
 import { cloudApp, newAddress, PATIENTLY, signedInCloud, signIn } from "../support/account";
@@ -88,6 +90,7 @@ test("a sign-in that Firebase has dropped is reported at launch, and the notes s
 
 test("locked notes join a new account only through the Lock Gate, and their own account without it", async () => {
   const app = await cloudApp({ records: oneNote({ locked: true }) });
+  await app.dispatch(savePasscode("4821"));
   const address = newAddress();
   async function signInAtGate(passed) {
     const attempt = signIn(app, address).catch(explain);
@@ -100,6 +103,22 @@ test("locked notes join a new account only through the Lock Gate, and their own 
   expect((await signInAtGate(true)).account.address).toBe(address);
   await app.dispatch(signOut("keep"));
   expect((await signIn(app, address)).account.address).toBe(address);
+});
+
+test("signing in with locked notes and no passcode requires setting one", async () => {
+  const app = answeringPrompts(await cloudApp({ records: oneNote({ locked: true }) }));
+  await signIn(app);
+  expect(app.prompts).toEqual(["gate", "setup"]);
+});
+
+test("with locked notes and no passcode, cancelling the Lock Gate cancels a sign-out that keeps them", async () => {
+  const app = answeringPrompts(await cloudApp());
+  await signIn(app);
+  await saveRecords(app.library, oneNote({ locked: true }));
+  app.agrees = false;
+  await app.dispatch(signOut("keep"));
+  expect(app.prompts).toEqual(["gate"]);
+  expect(selectAccount(app.state())).not.toBeNull();
 });
 
 test("with locked notes, a passkey is made only through the Lock Gate", async () => {
