@@ -27,3 +27,9 @@ export async function takePhoto(): Promise<LocalFile[]> {
     "media.refused.noCamera"
   );
 }
+
+/** Returns the photo of a `takePhoto` call during which Android destroyed the activity. */
+export async function getPendingPhotos(): Promise<LocalFile[]> {
+  const result = await ImagePicker.getPendingResultAsync();
+  return result && "assets" in result ? filesOf(Promise.resolve(result), "media.refused.noCamera") : [];
+}

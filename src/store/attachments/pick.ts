@@ -2,6 +2,7 @@ import type { LocalFile } from "@/libs/files/file";
 
 import type { AppThunk } from "../root";
 import { attachFiles } from "./attach";
+import { setCameraNoteId } from "./camera";
 
 const PICKERS = {
   photos: async () => (await import("@/libs/photos/pickPhotos")).pickPhotos({ multiple: true }),
@@ -11,8 +12,14 @@ const PICKERS = {
 
 export const attachPicked =
   (noteId: string, source: keyof typeof PICKERS): AppThunk =>
-  (dispatch) =>
-    dispatch(attachFiles(noteId, PICKERS[source]()));
+  (dispatch) => {
+    async function openPicker(): Promise<LocalFile[]> {
+      if (source !== "camera") return PICKERS[source]();
+      await dispatch(setCameraNoteId(noteId));
+      return PICKERS.camera().finally(() => dispatch(setCameraNoteId(undefined)));
+    }
+    return dispatch(attachFiles(noteId, openPicker()));
+  };
 
 /** Gives the key of a stored copy of the photo that the user picks, or null if they cancel. */
 export const pickBackgroundPhoto =

@@ -8,6 +8,7 @@ import { onEnterFront } from "@/libs/foreground";
 import { reportFailure } from "../feedback/report";
 import type { Watcher } from "../root";
 import { recoverRecordings } from "../voice/keep";
+import { recoverCameraPhoto } from "./camera";
 import { recognisePhotos, type Setbacks } from "./recognise";
 import { sweepMedia } from "./sweep";
 
@@ -23,6 +24,7 @@ export const watchAttachments: Watcher = (dispatch, _getState, { library, media 
   const sweep = debounce(() => dispatch(sweepMedia()).then(removeOldTemporaryFiles).catch(console.warn), SWEEP_AFTER_MS);
 
   dispatch(recoverRecordings()).catch((error: unknown) => dispatch(reportFailure(error)));
+  dispatch(recoverCameraPhoto()).catch((error: unknown) => dispatch(reportFailure(error)));
   recognise();
   sweep();
   const stops = [

@@ -6,3 +6,4 @@ export const UIImagePickerPreferredAssetRepresentationMode = { Compatible: "comp
 export const requestCameraPermissionsAsync = vi.fn(async () => ({ granted: true }));
 export const launchCameraAsync = vi.fn(async () => ({ canceled: true, assets: null }));
 export const launchImageLibraryAsync = vi.fn(async () => ({ canceled: true, assets: null }));
+export const getPendingResultAsync = vi.fn(async () => null);

@@ -4,12 +4,14 @@ import { LIMITS } from "@/domain/limits";
 import { explain } from "@/libs/i18n";
 import { openAttachment, shareAttachment } from "@/store/attachments/actions";
 import { attachFiles, attachmentsSettled } from "@/store/attachments/attach";
+import { recoverCameraPhoto } from "@/store/attachments/camera";
 import { attachPicked, pickBackgroundPhoto } from "@/store/attachments/pick";
 import { travel } from "@/store/undo/travel";
 
 import { getDocumentAsync } from "../../fakes/packages/expo-document-picker";
 import { File, phoneFile } from "../../fakes/packages/expo-file-system";
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -17,7 +19,8 @@ import {
 import { startActivityAsync } from "../../fakes/packages/expo-intent-launcher";
 import { shareAsync } from "../../fakes/packages/expo-sharing";
 import { Platform } from "../../fakes/packages/react-native";
-import { anAttachment } from "../../support/library";
+import { testApp } from "../../support/app";
+import { aBoard, anAttachment, aNote } from "../../support/library";
 import { aFile, appWithNote, attachmentsOf, noticeOf } from "../../support/mediaApp";
 import { PDF } from "../../support/mediaFiles";
 
@@ -101,6 +104,18 @@ test("each picker adds what was picked, and nothing when it is cancelled", async
   for (const source of ["photos", "camera", "documents", "photos", "camera", "documents"])
     await app.dispatch(attachPicked("note", source));
   expect((await attachmentsOf(app)).map(({ name }) => name)).toEqual(["lake.jpg", "shot.jpg", "bill 100%.pdf"]);
+});
+
+test("a photo taken while Android destroyed the activity is attached at the next launch", async () => {
+  const app = await testApp({ records: { boards: [aBoard()], notes: [aNote({ id: "receipt" })] } });
+  const cameraOpened = new Promise((resolve) => launchCameraAsync.mockImplementationOnce(() => new Promise(() => resolve())));
+  void app.dispatch(attachPicked("receipt", "camera"));
+  await cameraOpened;
+
+  getPendingResultAsync.mockResolvedValueOnce(picked("shot.jpg", "picture 30x40"));
+  const relaunched = await app.restart();
+  await relaunched.dispatch(recoverCameraPhoto());
+  expect(await attachmentsOf(relaunched, "receipt")).toMatchObject([{ name: "shot.jpg" }]);
 });
 
 test("a background photo is stored at the size of a screen", async () => {
