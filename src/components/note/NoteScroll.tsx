@@ -29,7 +29,7 @@ interface Props extends Omit<PageFrameProps, "scrolls"> {
 export function NoteScroll({ page, noteId, shown, inert, covered, above, below }: Props): ReactElement {
   const scroll = useRef<ScrollView>(null);
   const place = useRef({ offset: 0, frameTop: 0 });
-  /** The kind of the attachment that was just inserted. Reset after its layout. */
+  /** The kind of the attachment that was just inserted. Its layout can take several passes, so the user's next action resets it. */
   const inserted = useRef<"picture" | "file">(undefined);
   /** Where the caret is in the frame, for as long as it is to be kept in view. */
   const caret = useRef<{ top: number; bottom: number }>(undefined);
@@ -59,12 +59,11 @@ export function NoteScroll({ page, noteId, shown, inert, covered, above, below }
     const y = place.current.frameTop + frame.height - room / 2;
     if (inserted.current === "picture") scroll.current?.scrollTo({ y: Math.max(0, y) });
     if (inserted.current === "file") scroll.current?.scrollToEnd();
-    inserted.current = undefined;
   }
 
   useAttachmentInserted(noteId, (kind) => {
     inserted.current = kind;
-    caret.current = undefined;
+    if (kind) caret.current = undefined;
   });
 
   usePageMessages(page, (message) => {
@@ -96,6 +95,7 @@ export function NoteScroll({ page, noteId, shown, inert, covered, above, below }
       showsVerticalScrollIndicator={!scrolls}
       scrollEventThrottle={32}
       onScroll={({ nativeEvent }) => (place.current.offset = nativeEvent.contentOffset.y)}
+      onScrollBeginDrag={() => (inserted.current = undefined)}
       onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
       onContentSizeChange={revealCaret}
       contentContainerStyle={styles.content}

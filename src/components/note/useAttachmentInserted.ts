@@ -6,12 +6,16 @@ import { useServices } from "@/hooks/store";
 import { useStableCallback } from "@/hooks/useStableCallback";
 import type { Commit } from "@/libs/database";
 
-/** Calls `listener` when the user adds an attachment to `noteId`. Commits from sync or undo are ignored. */
-export function useAttachmentInserted(noteId: string | undefined, listener: (kind: "picture" | "file") => void): void {
+/** After each user edit or undo, calls `listener` with the kind of attachment that the user added to `noteId`, if any. */
+export function useAttachmentInserted(
+  noteId: string | undefined,
+  listener: (kind: "picture" | "file" | undefined) => void
+): void {
   const { library } = useServices();
   const handleCommit = useStableCallback(({ origin, changes }: Commit) => {
     const added = changesOf("attachments", changes).findLast(({ before, after }) => !before && after?.noteId === noteId)?.after;
     if (origin === "user" && added) listener(isPicture(added) ? "picture" : "file");
+    else if (origin === "user" || origin === "undo") listener(undefined);
   });
   useEffect(() => library.subscribe(handleCommit), [library, handleCommit]);
 }
