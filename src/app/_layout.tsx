@@ -12,6 +12,7 @@ import { NoticeBar } from "@/components/feedback/NoticeBar";
 import { LockHost } from "@/components/lock/LockHost";
 import { EditorHost } from "@/components/note/EditorHost";
 import { ShareHost } from "@/components/share/ShareHost";
+import { useIsWide } from "@/hooks/useIsWide";
 import { AppProvider } from "@/providers/AppProvider";
 import { ThemeProvider } from "@/providers/ThemeProvider";
 
@@ -19,6 +20,8 @@ import { ThemeProvider } from "@/providers/ThemeProvider";
 export const unstable_settings = { anchor: "index" };
 
 const RAIL_ROUTES = ["boards", "favourites", "tags", "places", "trash"];
+/** Routes that show the rail only in a wide window. */
+const WIDE_RAIL_ROUTES = ["calendar", "settings/index"];
 
 // The canvas stays under the editor. On iOS a modal route would cover the editor itself, and every sheet.
 const NOTE_ROUTE = {
@@ -37,6 +40,7 @@ export function ErrorBoundary(): ReactElement {
 }
 
 export default function RootLayout(): ReactElement {
+  const isWide = useIsWide();
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
@@ -45,6 +49,9 @@ export default function RootLayout(): ReactElement {
             <Stack.Screen name="index" />
             {RAIL_ROUTES.map((name) => (
               <Stack.Screen key={name} name={name} options={{ animation: "fade" }} />
+            ))}
+            {WIDE_RAIL_ROUTES.map((name) => (
+              <Stack.Screen key={name} name={name} options={{ animation: isWide ? "fade" : "default" }} />
             ))}
             <Stack.Screen name="note/[id]" options={NOTE_ROUTE} />
           </Stack>

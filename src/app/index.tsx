@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { BoardList } from "@/components/boards/BoardList";
 import { FirstRun } from "@/components/boards/FirstRun";
@@ -15,10 +15,13 @@ import { selectCurrentBoard } from "@/store/boards/selectors";
 
 import BoardsRoute from "./boards";
 
+const MIN_WIDTH_FOR_FULL_SIDEBAR = 1000;
+
 export default function HomeRoute(): ReactElement {
   const board = useAppSelector(selectCurrentBoard);
   const isFirstRun = useAppSelector((state) => state.resident.boards.length === 0);
   const wide = useIsWide();
+  const isSidebarCompact = useWindowDimensions().width < MIN_WIDTH_FOR_FULL_SIDEBAR;
   const palette = usePalette();
 
   if (isFirstRun) return <FirstRun />;
@@ -26,10 +29,10 @@ export default function HomeRoute(): ReactElement {
   return (
     <Ground style={styles.home}>
       {wide && (
-        <View style={[styles.side, { borderColor: palette.raised }]}>
+        <View style={[styles.side, { width: isSidebarCompact ? 300 : 380, borderColor: palette.raised }]}>
           <Rail current="boards" />
           <Pane title={t("common.sections.boards")}>
-            <BoardList besideCanvas />
+            <BoardList besideCanvas compact={isSidebarCompact} />
           </Pane>
         </View>
       )}
@@ -40,5 +43,5 @@ export default function HomeRoute(): ReactElement {
 
 const styles = StyleSheet.create({
   home: { flexDirection: "row" },
-  side: { width: 380, flexDirection: "row", borderRightWidth: 1 },
+  side: { flexDirection: "row", borderRightWidth: 1 },
 });

@@ -54,6 +54,9 @@ export const TYPE = {
   tiny: { fontFamily: FONT.medium, fontSize: 12, lineHeight: 16 },
 } as const;
 
+/** The largest system font scale that each kind of text follows. Other text has no limit. */
+export const MAX_FONT_SCALE = { card: 1, bar: 1.3, heading: 1.6 } as const;
+
 export const RADIUS = { small: 8, card: 12, bar: 16, plus: 20, sheet: 24 } as const;
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
@@ -63,6 +66,9 @@ export const SIZE = {
   icon: 22,
   /** From this width on, the rail and the board list stay beside the canvas. */
   wide: 768,
+  /** Below this height, a landscape window lays tall pages out in two columns. */
+  short: 560,
   sheet: 560,
   column: 720,
+  wideColumn: 960,
 } as const;

@@ -1,6 +1,6 @@
 import { createContext, use, useEffect, useState } from "react";
 
-import { changesOf, type RecordOf, type RecordType } from "@/domain/records";
+import { changesOf } from "@/domain/records";
 import { coalesce } from "@/libs/async/coalesce";
 import type { Commit, Reader } from "@/libs/database";
 import { reportFailure } from "@/store/feedback/report";
@@ -51,13 +51,4 @@ export function useLibraryQuery<Result>(
   }, [key, shown, library, dispatch, readLatest, isAffected, isLoaded]);
 
   return loaded?.key === key ? loaded.result : undefined;
-}
-
-/** One record, kept current: undefined while it loads, null if there is none. */
-export function useRecord<T extends RecordType>(type: T, id: string): RecordOf<T> | null | undefined {
-  return useLibraryQuery(
-    `${type}/${id}`,
-    async (reader) => (await reader.get(type, id)) ?? null,
-    ({ changes }) => changes.some((change) => change.id === id)
-  );
 }

@@ -5,6 +5,7 @@ import { ChevronRightIcon, LockClosedIcon } from "react-native-heroicons/outline
 import { ON_NOTE, paperColor } from "@/constants/noteColors";
 import { RADIUS, SPACE } from "@/constants/theme";
 import type { NoteFace } from "@/domain/notes/face";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { formatTime } from "@/libs/locale";
 import { alarmWords } from "@/store/alarms/words";
 
@@ -23,20 +24,25 @@ interface Props {
 export function AlarmRow({ face, at, detail, onPress }: Props): ReactElement {
   const { title } = alarmWords(face);
   const time = formatTime(at);
+  const hasLargeText = useHasLargeText();
+  const timeLabel = (
+    <Text variant="strong" tone="ink" style={styles.time}>
+      {time}
+    </Text>
+  );
   return (
     <Touchable
       aria-label={`${title}, ${time}, ${detail}`}
       onPress={onPress}
       style={[styles.row, { backgroundColor: paperColor(face.bgValue) }]}
     >
-      <Text variant="strong" tone="ink" style={styles.time}>
-        {time}
-      </Text>
+      {!hasLargeText && timeLabel}
       <View style={styles.words}>
+        {hasLargeText && timeLabel}
         <Text variant="cardTitle" tone="ink" numberOfLines={2}>
           {title}
         </Text>
-        <Text variant="small" tone="ink" numberOfLines={3}>
+        <Text variant="small" tone="ink">
           {detail}
         </Text>
       </View>

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { BellIcon, TrashIcon } from "react-native-heroicons/outline";
 
 import { LIMITS } from "@/domain/limits";
@@ -12,12 +12,13 @@ import { selectStanding } from "@/store/alarms/slice";
 
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
+import { ButtonRow } from "../ui/ButtonRow";
 import { ErrorText } from "../ui/ErrorText";
+import { InvalidFormNotice } from "../ui/InvalidFormNotice";
 import { Sheet } from "../ui/Sheet";
 import { SwitchRow } from "../ui/SwitchRow";
 import { NotificationBanner } from "./NotificationBanner";
 import { CalendarSwitch } from "./sheet/CalendarSwitch";
-import { FieldRow } from "./sheet/PickerField";
 import { NextTimes } from "./sheet/NextTimes";
 import { RepeatFields } from "./sheet/RepeatFields";
 import { StartFields } from "./sheet/StartFields";
@@ -52,10 +53,30 @@ export function AlarmSheet({ noteId, alarm, onClose }: Props): ReactElement {
     void act(deleteAlarm(id));
   }
 
+  const footer = (
+    <>
+      {Object.keys(form.errors).length > 0 && <InvalidFormNotice />}
+      <ErrorText message={error} />
+      <ButtonRow>
+        {alarm && (
+          <Button
+            kind="quiet"
+            icon={TrashIcon}
+            label={t("common.delete")}
+            aria-label={t("alarms.sheet.delete")}
+            onPress={() => remove(alarm.id)}
+          />
+        )}
+        <Button label={t("common.save")} busy={busy} onPress={submit} />
+      </ButtonRow>
+    </>
+  );
+
   return (
     <Sheet
       title={t("alarms.sheet.title")}
       aside={place ? t(place > max ? "alarms.sheet.full" : "alarms.sheet.place", { place, max }) : undefined}
+      footer={footer}
       onClose={onClose}
     >
       <NotificationBanner offer={alarm !== undefined} />
@@ -74,23 +95,6 @@ export function AlarmSheet({ noteId, alarm, onClose }: Props): ReactElement {
         <CalendarSwitch on={form.draft.inCalendar} onChange={(inCalendar) => form.change({ inCalendar })} />
       </View>
       <NextTimes {...form} />
-      <ErrorText message={error} />
-      <FieldRow>
-        {alarm && (
-          <Button
-            kind="quiet"
-            icon={TrashIcon}
-            label={t("common.delete")}
-            aria-label={t("alarms.sheet.delete")}
-            onPress={() => remove(alarm.id)}
-          />
-        )}
-        <Button label={t("common.save")} busy={busy} onPress={submit} style={styles.save} />
-      </FieldRow>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  save: { flexGrow: 1 },
-});

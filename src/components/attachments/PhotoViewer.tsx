@@ -51,7 +51,7 @@ export default function PhotoViewer({ photos, photo, editable, onView }: Props):
     <Layer label={photo.name} onDismiss={() => onView()}>
       <StatusBar style="light" />
       <View style={[styles.viewer, { paddingTop: insets.top + SPACE.sm, paddingBottom: insets.bottom + SPACE.lg }]}>
-        <View style={styles.header}>
+        <View style={[styles.header, { marginLeft: insets.left, marginRight: insets.right }]}>
           <IconButton icon={XMarkIcon} label={t("common.close")} color={DARK.text} onPress={() => onView()} />
           <View style={styles.words}>
             <Text role="heading" variant="strong" numberOfLines={1} style={styles.text}>

@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { PlusIcon, Squares2X2Icon } from "react-native-heroicons/outline";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SPACE } from "@/constants/theme";
 import type { Board } from "@/domain/records";
 import { useAction, useAppDispatch, useAppSelector } from "@/hooks/store";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { t } from "@/libs/i18n";
 import { createBoard, moveBoard } from "@/store/boards/actions";
 import { selectBoards, selectCurrentBoard } from "@/store/boards/selectors";
@@ -22,8 +23,19 @@ import { SortableList } from "../ui/SortableList";
 import { BoardMenu } from "./BoardMenu";
 import { BoardRow } from "./BoardRow";
 
-/** Beside the canvas, the "+" belongs to notes, and a new board is the list's last row. */
-export function BoardList({ besideCanvas = false }: { besideCanvas?: boolean }): ReactElement {
+const MIN_WIDTH_FOR_THUMBNAILS = 360;
+
+interface Props {
+  /** Beside the canvas, the "+" belongs to notes, and a new board is the list's last row. */
+  besideCanvas?: boolean;
+  /** Omits the thumbnails. */
+  compact?: boolean;
+}
+
+export function BoardList({ besideCanvas = false, compact = false }: Props): ReactElement {
+  const { width } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
+  const showsThumbnails = !compact && !hasLargeText && width >= MIN_WIDTH_FOR_THUMBNAILS;
   const boards = useAppSelector(selectBoards);
   const current = useAppSelector(selectCurrentBoard);
   const dispatch = useAppDispatch();
@@ -45,6 +57,7 @@ export function BoardList({ besideCanvas = false }: { besideCanvas?: boolean }):
             <BoardRow
               board={board}
               current={board === current}
+              showsThumbnail={showsThumbnails}
               onOpen={() => isDragging() || void act(openBoard(board.id)).then(showCanvas)}
               onMenu={() => isDragging() || setMenuFor(board)}
             />

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { BellIcon, EllipsisVerticalIcon, MicrophoneIcon, PaperClipIcon } from "react-native-heroicons/outline";
 
 import { RADIUS, SPACE } from "@/constants/theme";
@@ -23,9 +23,6 @@ const COUNTS = [
   ["attachments", PaperClipIcon],
 ] as const;
 
-/** Below this width the name needs the thumbnail's room. */
-const ROOM_FOR_THUMBNAIL = 360;
-
 const touches = ({ faces, changes }: Commit, boardId: string): boolean =>
   [...faces.values()].some((face) => face?.boardId === boardId) ||
   changesOf("notes", changes).some(({ before }) => before?.boardId === boardId);
@@ -33,13 +30,13 @@ const touches = ({ faces, changes }: Commit, boardId: string): boolean =>
 interface Props {
   board: Board;
   current: boolean;
+  showsThumbnail: boolean;
   onOpen: () => void;
   onMenu: () => void;
 }
 
-export function BoardRow({ board, current, onOpen, onMenu }: Props): ReactElement {
+export function BoardRow({ board, current, showsThumbnail, onOpen, onMenu }: Props): ReactElement {
   const palette = usePalette();
-  const { width } = useWindowDimensions();
   const summary = useLibraryQuery(
     board.id,
     (reader) => readBoardSummary(reader, board.id),
@@ -56,7 +53,7 @@ export function BoardRow({ board, current, onOpen, onMenu }: Props): ReactElemen
         onPress={onOpen}
         style={styles.open}
       >
-        {width >= ROOM_FOR_THUMBNAIL && <BoardThumbnail outlines={summary?.outlines ?? []} />}
+        {showsThumbnail && <BoardThumbnail outlines={summary?.outlines ?? []} />}
         <View style={styles.words}>
           <Text variant="strong" numberOfLines={1}>
             {board.name}

@@ -3,23 +3,23 @@ import { StyleSheet, View } from "react-native";
 import { BellIcon, MapPinIcon } from "react-native-heroicons/outline";
 
 import { NOTE_COLORS } from "@/constants/noteColors";
-import { RADIUS, SPACE } from "@/constants/theme";
+import { MAX_FONT_SCALE, RADIUS, SPACE } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 import { t } from "@/libs/i18n";
 
 import { Pill } from "../ui/Pill";
 import { PinBadge } from "../ui/PinBadge";
-import { Text } from "../ui/Text";
+import { MaxFontScale, Text } from "../ui/Text";
 
 /** The picture on the first screen: three notes that show what the app is for. */
 export function WelcomeNotes(): ReactElement {
   const { shadow } = usePalette();
   const note = (name: "alarm" | "place" | "idea", mark: ReactElement): ReactElement => (
     <View style={[styles.note, styles[name], { boxShadow: shadow }]}>
-      <Text variant="cardTitle" tone="ink" allowFontScaling={false}>
+      <Text variant="cardTitle" tone="ink">
         {t(`boards.welcome.${name}.title`)}
       </Text>
-      <Text variant="small" tone="ink" allowFontScaling={false}>
+      <Text variant="small" tone="ink">
         {t(`boards.welcome.${name}.text`)}
       </Text>
       {mark}
@@ -28,9 +28,11 @@ export function WelcomeNotes(): ReactElement {
 
   return (
     <View aria-hidden style={styles.picture}>
-      {note("alarm", <Pill icon={BellIcon} label={t("boards.welcome.alarm.when")} />)}
-      {note("place", <Pill icon={MapPinIcon} label={t("boards.welcome.place.where")} />)}
-      {note("idea", <PinBadge />)}
+      <MaxFontScale value={MAX_FONT_SCALE.card}>
+        {note("alarm", <Pill icon={BellIcon} label={t("boards.welcome.alarm.when")} />)}
+        {note("place", <Pill icon={MapPinIcon} label={t("boards.welcome.place.where")} />)}
+        {note("idea", <PinBadge />)}
+      </MaxFontScale>
     </View>
   );
 }

@@ -1,10 +1,12 @@
 import { FlashList } from "@shopify/flash-list";
+import { clamp } from "es-toolkit/math";
 import { useMemo, useState, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { RADIUS, SIZE, SPACE } from "@/constants/theme";
 import { countsByDay, occurrencesOn } from "@/domain/alarms/occurrences";
 import { dayOf, monthOf, monthStart, wallAt } from "@/domain/alarms/wall";
+import { useIsWide } from "@/hooks/useIsWide";
 import { useNow } from "@/hooks/useNow";
 import { usePalette } from "@/hooks/usePalette";
 import { t } from "@/libs/i18n";
@@ -17,8 +19,13 @@ import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 import { MonthView } from "./MonthView";
 
+/** The height of the screen's title, the month's header and the margins. */
+const MONTH_CHROME_HEIGHT = 200;
+
 export function CalendarScreen(): ReactElement {
   const palette = usePalette();
+  const isWide = useIsWide();
+  const { width, height } = useWindowDimensions();
   const now = useNow();
   const today = dayOf(wallAt(now));
   const [day, setDay] = useState(today);
@@ -36,21 +43,22 @@ export function CalendarScreen(): ReactElement {
       </Text>
     </Touchable>
   );
-  const header = (
-    <>
-      <View style={[styles.month, { backgroundColor: palette.surface }]}>
-        <MonthView
-          month={month}
-          chosen={day}
-          counts={counts}
-          onChoose={setDay}
-          onMonth={(next) => setDay(next === monthOf(today) ? today : monthStart(next))}
-        />
-      </View>
-      <Text role="heading" aria-level={2} variant="strong" style={styles.day}>
-        {formatWall(day, { weekday: "long", day: "numeric", month: "long" })}
-      </Text>
-    </>
+  const monthView = (
+    <View style={[styles.month, { backgroundColor: palette.surface }]}>
+      <MonthView
+        month={month}
+        chosen={day}
+        counts={counts}
+        weekHeight={isWide ? clamp((height - MONTH_CHROME_HEIGHT) / 6, SIZE.target, width / 14) : undefined}
+        onChoose={setDay}
+        onMonth={(next) => setDay(next === monthOf(today) ? today : monthStart(next))}
+      />
+    </View>
+  );
+  const dayHeading = (
+    <Text role="heading" aria-level={2} variant="strong" style={styles.day}>
+      {formatWall(day, { weekday: "long", day: "numeric", month: "long" })}
+    </Text>
   );
   const empty = (
     <View style={[styles.empty, { borderColor: palette.line }]}>
@@ -62,21 +70,39 @@ export function CalendarScreen(): ReactElement {
   );
 
   return (
-    <Screen title={t("common.sections.calendar")} action={toToday} scroll={false}>
-      <FlashList
-        data={rows}
-        keyExtractor={({ alarm }) => alarm.id}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.list}
-        ListHeaderComponent={header}
-        ListEmptyComponent={alarms && occurrences.length === 0 ? empty : null}
-        renderItem={({ item }) => <OccurrenceRow occurrence={item} now={now} />}
-      />
+    <Screen title={t("common.sections.calendar")} section="calendar" action={toToday} scroll={false}>
+      <View style={styles.columns}>
+        {isWide && (
+          <View style={styles.monthColumn}>
+            <ScrollView contentContainerStyle={styles.monthContent}>{monthView}</ScrollView>
+          </View>
+        )}
+        <View style={styles.dayColumn}>
+          <FlashList
+            data={rows}
+            keyExtractor={({ alarm }) => alarm.id}
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={styles.list}
+            ListHeaderComponent={
+              <>
+                {!isWide && monthView}
+                {dayHeading}
+              </>
+            }
+            ListEmptyComponent={alarms && occurrences.length === 0 ? empty : null}
+            renderItem={({ item }) => <OccurrenceRow occurrence={item} now={now} />}
+          />
+        </View>
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: "row" },
+  monthColumn: { flex: 5 },
+  monthContent: { paddingLeft: SPACE.lg, paddingBottom: SPACE.xl },
+  dayColumn: { flex: 4 },
   list: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.xl },
   today: { minHeight: SIZE.target, paddingHorizontal: SPACE.sm, justifyContent: "center" },
   month: {

@@ -24,9 +24,10 @@ export interface MonthGridProps {
   counts?: ReadonlyMap<Wall, number>;
   /** Always shows six weeks, so that the arrows of a sheet stay under the thumb. */
   steady?: boolean;
+  weekHeight?: number;
 }
 
-export function MonthGrid({ month, chosen, onChoose, counts, steady = false }: MonthGridProps): ReactElement {
+export function MonthGrid({ month, chosen, onChoose, counts, steady = false, weekHeight = 48 }: MonthGridProps): ReactElement {
   const palette = usePalette();
   const today = dayOf(wallAt(useNow()));
   const corner = weekStartOf(monthStart(month), firstWeekday());
@@ -81,7 +82,7 @@ export function MonthGrid({ month, chosen, onChoose, counts, steady = false }: M
         ))}
       </View>
       {weeks.map((week) => (
-        <View key={week} style={styles.week}>
+        <View key={week} style={[styles.week, { height: weekHeight }]}>
           {range(week, week + WEEK, DAY).map(cell)}
         </View>
       ))}
@@ -92,7 +93,7 @@ export function MonthGrid({ month, chosen, onChoose, counts, steady = false }: M
 const styles = StyleSheet.create({
   week: { flexDirection: "row" },
   weekday: { flex: 1, paddingBottom: SPACE.xs, textAlign: "center" },
-  target: { flex: 1, height: 48, alignItems: "center", justifyContent: "center" },
+  target: { flex: 1, alignItems: "center", justifyContent: "center" },
   day: {
     width: "100%",
     maxWidth: SIZE.target,

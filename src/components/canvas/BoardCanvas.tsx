@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { PencilSquareIcon } from "react-native-heroicons/outline";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { SPACE } from "@/constants/theme";
+import { MAX_FONT_SCALE, SPACE } from "@/constants/theme";
 import type { Size } from "@/domain/canvas/geometry";
 import type { Board } from "@/domain/records";
 import { useAction, useAppSelector } from "@/hooks/store";
@@ -15,6 +15,7 @@ import { selectIsChoosing } from "@/store/canvas/slice";
 import { TagFocus } from "../tags/TagFocus";
 import { EmptyState } from "../ui/EmptyState";
 import { PLUS_CLEARANCE, PlusButton } from "../ui/PlusButton";
+import { MaxFontScale } from "../ui/Text";
 import { BackToNotes } from "./bars/BackToNotes";
 import { TOP_CLEARANCE } from "./bars/Bar";
 import { ChoosingBars } from "./bars/ChoosingBars";
@@ -42,7 +43,13 @@ function OpenBoard({ boardId, width, height }: Size & { boardId: string }): Reac
 
   return (
     <>
-      {listed ? <NoteList /> : <Surface pilot={pilot} />}
+      {listed ? (
+        <NoteList />
+      ) : (
+        <MaxFontScale value={MAX_FONT_SCALE.card}>
+          <Surface pilot={pilot} />
+        </MaxFontScale>
+      )}
       {!listed && <BackToNotes pilot={pilot} boardId={boardId} />}
       {!listed && <TagFocus style={[styles.tagFocus, { top: insets.top + TOP_CLEARANCE, right: insets.right + SPACE.lg }]} />}
       {isEmpty && (

@@ -8,6 +8,7 @@ import type { NoteFace } from "@/domain/notes/face";
 import { previewText } from "@/domain/notes/preview";
 import { t, titleOf } from "@/libs/i18n";
 
+import { linkName } from "../links/LinkFace";
 import { Icon } from "../ui/icons";
 import { PinBadge } from "../ui/PinBadge";
 import { Text } from "../ui/Text";
@@ -22,9 +23,16 @@ interface Props extends Omit<TouchableProps, "children"> {
   pills?: ReactNode;
 }
 
+/** The first lines of `face` on one line or, if it has no text, the names of its link and attachments. */
+function summarizeNote({ lines, link, attachments }: NoteFace): string {
+  const texts = lines.map((line) => previewText([line])).filter(Boolean);
+  const names = [link && linkName(link), ...attachments.map(({ name }) => name)].filter(Boolean);
+  return (texts.length > 0 ? texts : names).join(" · ");
+}
+
 /** A note as a row of a list. */
 export function NoteTile({ face, title, text, pills, style, ...props }: Props): ReactElement {
-  const words = text ?? previewText(face.lines);
+  const words = text ?? summarizeNote(face);
   return (
     <Touchable
       aria-label={noteLabel(face)}

@@ -15,7 +15,7 @@ import { goToCanvas } from "../navigation/goBack";
 import { ListedNote } from "../search/ListedNote";
 import { SearchLink } from "../search/SearchField";
 import { Button } from "../ui/Button";
-import { EmptyState } from "../ui/EmptyState";
+import { ScrollableEmptyState } from "../ui/EmptyState";
 import { PinIcon } from "../ui/icons";
 import { PLUS_CLEARANCE } from "../ui/PlusButton";
 import { Text } from "../ui/Text";
@@ -24,8 +24,8 @@ import { Touchable } from "../ui/Touchable";
 function Favourite({ face }: { face: NoteFace }): ReactElement {
   const act = useAction();
   return (
-    <View>
-      <ListedNote face={face} style={styles.tile} />
+    <View style={styles.cell}>
+      <ListedNote face={face} />
       <Touchable
         aria-label={t("search.favourites.unpin", { title: titleOf(face) })}
         onPress={() => act(removeFavourite(face))}
@@ -42,14 +42,14 @@ export function FavouriteList(): ReactElement {
     <>
       <SearchLink />
       {faces?.length === 0 ? (
-        <EmptyState
+        <ScrollableEmptyState
           icon={PinIcon}
           color="coral"
           title={t("search.favourites.empty.title")}
           message={t("search.favourites.empty.message")}
         >
-          <Button label={t("search.chooseNote")} onPress={goToCanvas} />
-        </EmptyState>
+          <Button label={t("common.goToNotes")} onPress={goToCanvas} />
+        </ScrollableEmptyState>
       ) : (
         <FlashList
           data={faces}
@@ -69,7 +69,7 @@ export function FavouriteList(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tile: { marginHorizontal: SPACE.sm },
+  cell: { flexGrow: 1 },
   list: { paddingHorizontal: SPACE.sm, paddingBottom: PLUS_CLEARANCE },
   count: { paddingHorizontal: SPACE.sm, paddingBottom: SPACE.xs },
   overPin: { position: "absolute", top: 0, right: 0, width: SIZE.target, height: SIZE.target },

@@ -2,6 +2,7 @@ import { reloadAppAsync } from "expo";
 import type { ComponentProps, ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { ExclamationTriangleIcon, WindowIcon } from "react-native-heroicons/outline";
+import { SafeAreaView } from "react-native-safe-area-context";
 
 import { usePalette } from "@/hooks/usePalette";
 import type { StorageFaultKind } from "@/libs/database";
@@ -15,7 +16,9 @@ import { EmptyState } from "../ui/EmptyState";
 function Interruption(props: ComponentProps<typeof EmptyState>): ReactElement {
   return (
     <ScrollView role="main" style={{ backgroundColor: usePalette().ground }} contentContainerStyle={styles.content}>
-      <EmptyState {...props} />
+      <SafeAreaView style={styles.content}>
+        <EmptyState {...props} />
+      </SafeAreaView>
     </ScrollView>
   );
 }
@@ -43,5 +46,5 @@ export function OtherTabScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  button: { minWidth: 200, marginTop: 8 },
+  button: { minWidth: 200 },
 });

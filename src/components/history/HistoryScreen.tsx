@@ -13,7 +13,7 @@ import { completeHistory } from "@/store/history/actions";
 
 import { Screen } from "../navigation/Screen";
 import { Banner } from "../ui/Banner";
-import { EmptyState } from "../ui/EmptyState";
+import { ScrollableEmptyState } from "../ui/EmptyState";
 import { Text } from "../ui/Text";
 import { VersionRow } from "./VersionRow";
 import { VersionSheet } from "./VersionSheet";
@@ -47,7 +47,7 @@ export function HistoryScreen({ noteId, conflictId }: { noteId: string; conflict
   return (
     <Screen title={t("history.title")} scroll={false}>
       {face === null || versions?.length === 0 ? (
-        <EmptyState
+        <ScrollableEmptyState
           icon={ClockIcon}
           title={t("history.empty")}
           message={t(face === null ? "common.noteGone" : "history.emptyHint")}

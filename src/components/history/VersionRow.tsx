@@ -44,7 +44,7 @@ export function VersionRow({ version, mark, onPress }: Props): ReactElement {
         <Text variant="small" numberOfLines={2}>
           {[summary?.title, summary?.excerpt].filter(Boolean).join(" · ")}
         </Text>
-        <Text variant="detail" tone="muted" numberOfLines={1}>
+        <Text variant="detail" tone="muted">
           {details.filter(Boolean).join(" · ")}
         </Text>
       </View>

@@ -1,3 +1,4 @@
+import { uniq } from "es-toolkit/array";
 import { Image } from "expo-image";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
@@ -23,7 +24,11 @@ export const linkName = ({ title, url }: LinkCard): string => title ?? url.repla
 export function LinkFace({ link, small = false }: { link: LinkCard; small?: boolean }): ReactElement {
   const { title, siteName, imageKey, url } = link;
   // A page names itself as it likes, so the editor also shows where the link really leads.
-  const site = small ? (siteName ?? hostOf(url)) : [siteName, hostOf(url)].filter(Boolean).join(" · ");
+  const site = small
+    ? (siteName ?? hostOf(url))
+    : uniq([siteName, hostOf(url)])
+        .filter(Boolean)
+        .join(" · ");
   return (
     <View style={[styles.face, small && styles.small]}>
       {imageKey ? (

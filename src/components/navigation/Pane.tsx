@@ -15,7 +15,7 @@ export function Pane({ title, actions, children }: { title: string; actions?: Re
         <Text role="heading" variant="title" style={styles.title}>
           {title}
         </Text>
-        {actions}
+        <View style={styles.actions}>{actions}</View>
       </View>
       {children}
     </View>
@@ -33,4 +33,5 @@ const styles = StyleSheet.create({
     alignItems: "center",
   },
   title: { flexGrow: 1, flexShrink: 1 },
+  actions: { flexDirection: "row", alignItems: "center", marginLeft: "auto" },
 });

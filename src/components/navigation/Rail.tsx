@@ -20,7 +20,15 @@ import { IconButton } from "../ui/IconButton";
 import { PinIcon } from "../ui/icons";
 import { goToCanvas } from "./goBack";
 
-const ICONS = { boards: Squares2X2Icon, favourites: PinIcon, tags: TagIcon, places: MapPinIcon, trash: TrashIcon };
+const ICONS = {
+  boards: Squares2X2Icon,
+  favourites: PinIcon,
+  tags: TagIcon,
+  calendar: CalendarDaysIcon,
+  places: MapPinIcon,
+  trash: TrashIcon,
+  settings: Cog6ToothIcon,
+};
 
 export type Section = keyof typeof ICONS;
 
@@ -33,8 +41,9 @@ export function Rail({ current }: { current: Section }): ReactElement {
 
   function go(section: Section): void {
     if (section === current) return;
+    const hidesRail = !wide && (section === "calendar" || section === "settings");
     if (section === "boards" && wide) goToCanvas();
-    else if (onCanvas) router.push(`/${section}`);
+    else if (onCanvas || hidesRail) router.push(`/${section}`);
     else router.replace(`/${section}`);
   }
 
@@ -60,11 +69,11 @@ export function Rail({ current }: { current: Section }): ReactElement {
         {link("boards")}
         {link("favourites")}
         {link("tags")}
-        <IconButton icon={CalendarDaysIcon} label={t("common.sections.calendar")} onPress={() => router.push("/calendar")} />
+        {link("calendar")}
         {link("places")}
         <View style={styles.gap} />
         {link("trash")}
-        <IconButton icon={Cog6ToothIcon} label={t("common.sections.settings")} onPress={() => router.push("/settings")} />
+        {link("settings")}
       </ScrollView>
     </View>
   );

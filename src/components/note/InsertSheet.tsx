@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SPACE } from "@/constants/theme";
+import { useHasLargeText } from "@/hooks/useHasLargeText";
 import { t } from "@/libs/i18n";
 
 import { IconTile } from "../ui/IconTile";
@@ -19,6 +20,7 @@ interface Props {
 
 export function InsertSheet({ noteId, onSheet, onClose }: Props): ReactElement {
   const inserts = Object.values(useInserts(noteId, onSheet));
+  const cellWidth = useHasLargeText() ? "50%" : "33.33%";
   return (
     <Sheet title={t("editor.insertTitle")} onClose={onClose}>
       <View style={styles.grid}>
@@ -29,7 +31,7 @@ export function InsertSheet({ noteId, onSheet, onClose }: Props): ReactElement {
               onClose();
               onPress();
             }}
-            style={styles.cell}
+            style={[styles.cell, { width: cellWidth }]}
           >
             <IconTile icon={icon} color={color} size={52} />
             <Text variant="label" style={styles.label}>
@@ -44,6 +46,6 @@ export function InsertSheet({ noteId, onSheet, onClose }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap" },
-  cell: { width: "33.33%", paddingVertical: SPACE.sm, alignItems: "center", gap: 6 },
-  label: { textAlign: "center" },
+  cell: { paddingVertical: SPACE.sm, alignItems: "center", gap: 6 },
+  label: { maxWidth: "100%", textAlign: "center" },
 });

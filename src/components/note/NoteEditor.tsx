@@ -5,15 +5,17 @@ import { KeyboardAvoidingView, KeyboardController } from "react-native-keyboard-
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { paperColor } from "@/constants/noteColors";
-import { PALETTES, RADIUS, SIZE, SPACE } from "@/constants/theme";
+import { MAX_FONT_SCALE, PALETTES, RADIUS, SIZE, SPACE } from "@/constants/theme";
 import { PageLink } from "@/editor/PageLink";
 import { useAppSelector } from "@/hooks/store";
+import { useIsShortLandscape } from "@/hooks/useIsShortLandscape";
 import { useIsWide } from "@/hooks/useIsWide";
 import { t } from "@/libs/i18n";
 import { selectStage } from "@/store/editor/stage";
 
 import { goBack } from "../navigation/goBack";
 import { Scrim } from "../ui/Scrim";
+import { MaxFontScale } from "../ui/Text";
 import { EdgeSwipe } from "./EdgeSwipe";
 import { EditorHeader } from "./EditorHeader";
 import { EditorSheet, type SheetName } from "./EditorSheet";
@@ -35,6 +37,7 @@ export function NoteEditor(): ReactElement {
   const [covered, setCovered] = useState(64);
   const insets = useSafeAreaInsets();
   const wide = useIsWide();
+  const panelMargin = useIsShortLandscape() ? SPACE.xs : SPACE.xl;
 
   const note = editor?.note;
   const shown = editor !== undefined && stage.inFront;
@@ -62,7 +65,7 @@ export function NoteEditor(): ReactElement {
             styles.paper,
             { backgroundColor: note && paperColor(note.bgValue) },
             wide
-              ? [styles.panel, { marginTop: insets.top + SPACE.xl, marginBottom: insets.bottom + SPACE.xl }]
+              ? [styles.panel, { marginTop: insets.top + panelMargin, marginBottom: insets.bottom + panelMargin }]
               : { paddingTop: insets.top, paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
           ]}
         >
@@ -79,7 +82,11 @@ export function NoteEditor(): ReactElement {
               above={shown && <NoteHead editor={editor} isNew={stage.isNew} />}
               below={shown && <NoteFoot noteId={editor.note.id} />}
             />
-            {shown && <Toolbar editor={editor} onSheet={openSheet} onCover={setCovered} />}
+            {shown && (
+              <MaxFontScale value={MAX_FONT_SCALE.bar}>
+                <Toolbar editor={editor} onSheet={openSheet} onCover={setCovered} />
+              </MaxFontScale>
+            )}
           </View>
         </View>
       </KeyboardAvoidingView>

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 
 import { SPACE } from "@/constants/theme";
 
@@ -33,6 +34,7 @@ export function NoteScroll({ page, noteId, shown, inert, covered, above, below }
   const inserted = useRef<"picture" | "file">(undefined);
   /** Where the caret is in the frame, for as long as it is to be kept in view. */
   const caret = useRef<{ top: number; bottom: number }>(undefined);
+  const animated = !useReducedMotion();
   const [room, setRoom] = useState(useWindowDimensions().height);
   const [text, setText] = useState<{ noteId?: string; height: number }>();
 
@@ -57,8 +59,8 @@ export function NoteScroll({ page, noteId, shown, inert, covered, above, below }
   /** Pictures render directly below the text, and files at the end. */
   function scrollToInserted(): void {
     const y = place.current.frameTop + frame.height - room / 2;
-    if (inserted.current === "picture") scroll.current?.scrollTo({ y: Math.max(0, y) });
-    if (inserted.current === "file") scroll.current?.scrollToEnd();
+    if (inserted.current === "picture") scroll.current?.scrollTo({ y: Math.max(0, y), animated });
+    if (inserted.current === "file") scroll.current?.scrollToEnd({ animated });
   }
 
   useAttachmentInserted(noteId, (kind) => {

@@ -2,7 +2,7 @@ import { useSyncExternalStore, type ReactElement } from "react";
 import { Platform, StyleSheet, TextInput, type TextInputKeyPressEvent } from "react-native";
 
 import { ON_NOTE } from "@/constants/noteColors";
-import { SIZE, TYPE } from "@/constants/theme";
+import { MAX_FONT_SCALE, SIZE, TYPE } from "@/constants/theme";
 import { LIMITS } from "@/domain/limits";
 import { useAppDispatch } from "@/hooks/store";
 import { t } from "@/libs/i18n";
@@ -42,6 +42,7 @@ export function TitleField({ editor, autoFocus }: { editor: OpenEditor; autoFocu
     <TextInput
       multiline
       autoFocus={autoFocus}
+      maxFontSizeMultiplier={MAX_FONT_SCALE.heading}
       aria-label={t("editor.title")}
       placeholder={t("editor.title")}
       placeholderTextColor={ON_NOTE.muted}

@@ -2,7 +2,7 @@ import { useEffect, useRef, type ReactElement } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { ViewfinderCircleIcon } from "react-native-heroicons/outline";
 
-import { RADIUS, SPACE } from "@/constants/theme";
+import { MAX_FONT_SCALE, RADIUS, SPACE } from "@/constants/theme";
 import { formatCoordinates } from "@/domain/places/coordinates";
 import { isSamePosition, type Position } from "@/domain/places/geo";
 import { useAction, useAppDispatch, useAppSelector } from "@/hooks/store";
@@ -16,6 +16,7 @@ import { selectPlaces, selectSavedPlaces } from "@/store/places/slice";
 import { Chip } from "../ui/Chip";
 import { ErrorText } from "../ui/ErrorText";
 import { Field } from "../ui/Field";
+import { MaxFontScale } from "../ui/Text";
 import { PlaceMap } from "./PlaceMap";
 
 const SHORT_SCREEN = 760;
@@ -37,7 +38,8 @@ export function PinPicker({ draft, pin, error, onChange }: Props): ReactElement 
   const { position } = useAppSelector(selectPlaces);
   const savedPlaces = useAppSelector(selectSavedPlaces);
   const picked = savedPlaces.find((place) => pin && place.name === draft.name && isSamePosition(place, pin));
-  const mapHeight = useWindowDimensions().height < SHORT_SCREEN ? 170 : 230;
+  const { height, fontScale } = useWindowDimensions();
+  const mapHeight = height < SHORT_SCREEN ? 170 : 230;
   const moves = useRef(0);
 
   const here = useSubmit(async () => {
@@ -71,18 +73,22 @@ export function PinPicker({ draft, pin, error, onChange }: Props): ReactElement 
             label={place.name}
             selected={place === picked}
             aria-current={place === picked}
+            numberOfLines={1}
+            style={styles.savedPlace}
             onPress={() => movePin(formatCoordinates(place), { name: place.name, radiusM: place.radiusM })}
           />
         ))}
       </ScrollView>
       <ErrorText message={here.error} />
       <View style={[styles.map, { height: mapHeight, backgroundColor: palette.ground }]}>
-        <PlaceMap
-          circle={pin && { ...pin, radiusM: draft.radiusM }}
-          user={position}
-          savedPlaces={savedPlaces.filter((place) => place !== picked)}
-          onPick={(tapped) => movePin(formatCoordinates(tapped))}
-        />
+        <MaxFontScale value={MAX_FONT_SCALE.bar}>
+          <PlaceMap
+            circle={pin && { ...pin, radiusM: draft.radiusM }}
+            user={position}
+            savedPlaces={savedPlaces.filter((place) => place !== picked)}
+            onPick={(tapped) => movePin(formatCoordinates(tapped))}
+          />
+        </MaxFontScale>
       </View>
       <View style={styles.fields}>
         <Field
@@ -94,14 +100,14 @@ export function PinPicker({ draft, pin, error, onChange }: Props): ReactElement 
           autoCorrect={false}
           selectTextOnFocus
           onChangeText={(typed) => movePin(typed)}
-          style={styles.coordinates}
+          style={{ flexGrow: 3, flexShrink: 1, flexBasis: 170 * fontScale }}
         />
         <Field
           label={t("places.name")}
           placeholder={t("places.nameOptional")}
           value={draft.name}
           onChangeText={(name) => onChange({ name })}
-          style={styles.name}
+          style={{ flexGrow: 2, flexShrink: 1, flexBasis: 100 * fontScale }}
         />
       </View>
       <ErrorText message={error} />
@@ -115,6 +121,5 @@ const styles = StyleSheet.create({
   chips: { paddingHorizontal: SPACE.lg, gap: SPACE.sm },
   map: { borderRadius: RADIUS.bar, overflow: "hidden" },
   fields: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm, marginTop: SPACE.xs },
-  coordinates: { flexGrow: 3, flexBasis: 170 },
-  name: { flexGrow: 2, flexBasis: 100 },
+  savedPlace: { maxWidth: 240 },
 });

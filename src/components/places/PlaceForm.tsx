@@ -14,7 +14,9 @@ import { selectPlaces } from "@/store/places/slice";
 
 import { NotificationBanner } from "../alarms/NotificationBanner";
 import { Button } from "../ui/Button";
+import { ButtonRow } from "../ui/ButtonRow";
 import { ErrorText } from "../ui/ErrorText";
+import { InvalidFormNotice } from "../ui/InvalidFormNotice";
 import { Segmented } from "../ui/Segmented";
 import { Sheet } from "../ui/Sheet";
 import { SwitchRow } from "../ui/SwitchRow";
@@ -57,8 +59,21 @@ export default function PlaceForm({ noteId, place, onClose }: PlaceFormProps): R
     void act(removePlace(id));
   }
 
+  const footer = (
+    <>
+      {!pin && error !== undefined && <InvalidFormNotice />}
+      <ErrorText message={pin ? error : undefined} />
+      <ButtonRow>
+        {place && <Button kind="quiet" label={t("common.remove")} onPress={() => remove(place.id)} />}
+        <Button label={t("common.save")} busy={busy} onPress={submit} />
+      </ButtonRow>
+    </>
+  );
+
   return (
-    <Sheet title={t("places.title")} onClose={onClose}>
+    <Sheet title={t("places.title")} footer={footer} onClose={onClose}>
+      <AccessBanner />
+      <NotificationBanner />
       <PinPicker draft={draft} pin={pin} error={pin ? undefined : error} onChange={edit} />
       <View style={styles.radius}>
         <View aria-hidden style={styles.spread}>
@@ -69,18 +84,11 @@ export default function PlaceForm({ noteId, place, onClose }: PlaceFormProps): R
       </View>
       <Segmented label={t("places.when")} options={TRIGGERS} value={draft.trigger} onChange={(trigger) => edit({ trigger })} />
       {place && <SwitchRow label={t("places.switchedOn")} on={draft.active} onChange={(active) => edit({ active })} />}
-      <AccessBanner />
-      <NotificationBanner />
       {!locator.worksClosed && access === "always" && (
         <Text variant="detail" tone="muted">
           {t("places.access.browserLimit")}
         </Text>
       )}
-      <ErrorText message={pin ? error : undefined} />
-      <View style={styles.buttons}>
-        {place && <Button kind="quiet" label={t("common.remove")} onPress={() => remove(place.id)} />}
-        <Button label={t("common.save")} busy={busy} onPress={submit} style={styles.save} />
-      </View>
     </Sheet>
   );
 }
@@ -88,6 +96,4 @@ export default function PlaceForm({ noteId, place, onClose }: PlaceFormProps): R
 const styles = StyleSheet.create({
   radius: { marginBottom: -SPACE.sm },
   spread: { flexDirection: "row", justifyContent: "space-between", marginBottom: -SPACE.xs },
-  buttons: { flexDirection: "row", gap: SPACE.sm },
-  save: { flex: 1 },
 });

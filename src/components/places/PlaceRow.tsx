@@ -49,5 +49,5 @@ export function PlaceRow({ face, place, distance }: ListedPlace): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tile: { marginBottom: SPACE.md },
+  tile: { flexGrow: 1, marginHorizontal: SPACE.sm, marginBottom: SPACE.md },
 });

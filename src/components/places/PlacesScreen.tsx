@@ -7,6 +7,7 @@ import { SPACE } from "@/constants/theme";
 import { LIMITS } from "@/domain/limits";
 import { listPlaces } from "@/domain/places/list";
 import { useAction, useAppSelector } from "@/hooks/store";
+import { useColumns } from "@/hooks/useColumns";
 import { useLibraryQuery } from "@/hooks/useLibraryQuery";
 import { t } from "@/libs/i18n";
 import { refreshPosition } from "@/store/places/locate";
@@ -24,6 +25,7 @@ import { SavedPlaces } from "./SavedPlaces";
 
 export function PlacesScreen(): ReactElement {
   const act = useAction();
+  const columnCount = useColumns();
   const { position, circles, waiting } = useAppSelector(selectPlaces);
   const reminders = useLibraryQuery(
     "places",
@@ -61,12 +63,13 @@ export function PlacesScreen(): ReactElement {
         <ScrollView contentContainerStyle={[styles.list, styles.empty]}>
           {header}
           <EmptyState icon={MapPinIcon} color="mint" title={t("places.list.empty")} message={t("places.list.emptyHint")}>
-            <Button label={t("places.list.toNotes")} onPress={goToCanvas} />
+            <Button label={t("common.goToNotes")} onPress={goToCanvas} />
           </EmptyState>
         </ScrollView>
       ) : (
         <FlashList
           data={rows}
+          numColumns={columnCount}
           keyExtractor={({ face, place }) => (place ?? face).id}
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.list}
@@ -79,7 +82,7 @@ export function PlacesScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.xxl },
+  list: { paddingHorizontal: SPACE.sm, paddingBottom: SPACE.xxl },
   empty: { flexGrow: 1 },
-  header: { gap: SPACE.sm, paddingBottom: SPACE.md },
+  header: { gap: SPACE.sm, paddingHorizontal: SPACE.sm, paddingBottom: SPACE.md },
 });

@@ -46,5 +46,5 @@ export function ListedNote({ face, terms = [], pills, onPress, style, "aria-labe
 }
 
 const styles = StyleSheet.create({
-  tile: { marginTop: SPACE.sm, marginBottom: SPACE.xs, marginHorizontal: SPACE.lg },
+  tile: { flexGrow: 1, marginTop: SPACE.sm, marginBottom: SPACE.xs, marginHorizontal: SPACE.sm },
 });

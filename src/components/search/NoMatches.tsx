@@ -1,8 +1,7 @@
 import { useEffect, useState, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { MagnifyingGlassIcon } from "react-native-heroicons/outline";
 
-import { SPACE } from "@/constants/theme";
 import type { Vocabulary } from "@/domain/search/spelling";
 import { useAction, useAppStore } from "@/hooks/store";
 import { useLibraryQuery } from "@/hooks/useLibraryQuery";
@@ -42,13 +41,9 @@ export function NoMatches({ search, onRespell }: { search: Search; onRespell: (q
     <View role="status" aria-live="polite">
       <EmptyState icon={MagnifyingGlassIcon} color="sand" title={t("search.none.title")} message={message}>
         {spelling !== undefined && (
-          <Button label={t("search.none.suggestion", { spelling })} onPress={() => onRespell(spelling)} style={styles.offer} />
+          <Button label={t("search.none.suggestion", { spelling })} onPress={() => onRespell(spelling)} />
         )}
       </EmptyState>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  offer: { marginTop: SPACE.xs, maxWidth: "100%" },
-});

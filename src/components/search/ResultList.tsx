@@ -2,7 +2,8 @@ import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { memo, useEffect, useRef, useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { SPACE } from "@/constants/theme";
+import { SIZE, SPACE } from "@/constants/theme";
+import { useColumns } from "@/hooks/useColumns";
 import { t } from "@/libs/i18n";
 
 import { AdSlot } from "../billing/AdSlot";
@@ -22,6 +23,7 @@ export const ResultList = memo(function ResultList({
 }): ReactElement {
   const { search, noteIds, hits } = results;
   const list = useRef<FlashListRef<string>>(null);
+  const columnCount = useColumns(SIZE.wideColumn);
   const searched = JSON.stringify(search);
   // The list lays out every row that it is given, so it gets more only as it is scrolled.
   const [reach, setReach] = useState({ searched, rows: FIRST_ROWS });
@@ -37,6 +39,8 @@ export const ResultList = memo(function ResultList({
       <FlashList
         ref={list}
         data={noteIds.slice(0, rows)}
+        numColumns={columnCount}
+        contentContainerStyle={styles.list}
         drawDistance={ROW_HEIGHT}
         onEndReached={() => rows < noteIds.length && setReach({ searched, rows: rows * 8 })}
         onEndReachedThreshold={0.25}
@@ -59,5 +63,6 @@ export const ResultList = memo(function ResultList({
 
 const styles = StyleSheet.create({
   count: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm, paddingBottom: SPACE.xs },
-  footer: { padding: SPACE.lg, paddingTop: SPACE.sm },
+  list: { paddingHorizontal: SPACE.sm },
+  footer: { padding: SPACE.sm, paddingBottom: SPACE.lg },
 });

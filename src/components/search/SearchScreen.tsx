@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 import { Keyboard, StyleSheet } from "react-native";
 import { MagnifyingGlassIcon } from "react-native-heroicons/outline";
 
-import { SPACE } from "@/constants/theme";
+import { SIZE, SPACE } from "@/constants/theme";
 import { tidyName } from "@/domain/names";
 import { termsOf } from "@/domain/search/fold";
 import { useAppDispatch, useAppSelector } from "@/hooks/store";
@@ -62,7 +62,7 @@ export function SearchScreen({ tagId }: { tagId?: string }): ReactElement {
     />
   );
   return (
-    <Screen title={field} scroll={false}>
+    <Screen title={field} scroll={false} maxWidth={SIZE.wideColumn}>
       <FilterChips tag={tag} board={board} alarm={alarm} onChange={filter} />
       {showsRecent || idle ? (
         <SearchPage>

@@ -33,10 +33,18 @@ export default function ShareSheet({ item, waiting }: { item: SharedItem; waitin
     dispatch(saveShare(item.id, board ?? (await dispatch(createBoard(boardName)))))
   );
 
+  const footer = (
+    <>
+      <ErrorText message={error} />
+      <Button label={t("common.save")} busy={busy} onPress={submit} />
+    </>
+  );
+
   return (
     <Sheet
       title={t("share.title")}
       aside={waiting > 0 ? t("share.waiting", { count: waiting }) : undefined}
+      footer={footer}
       onClose={() => void act(discardShare(item.id))}
     >
       <SharePreview item={item} />
@@ -57,8 +65,6 @@ export default function ShareSheet({ item, waiting }: { item: SharedItem; waitin
           onSubmitEditing={() => void submit()}
         />
       )}
-      <ErrorText message={error} />
-      <Button label={t("common.save")} busy={busy} onPress={submit} />
     </Sheet>
   );
 }

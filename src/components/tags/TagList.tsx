@@ -12,7 +12,7 @@ import { t } from "@/libs/i18n";
 import { goToCanvas } from "../navigation/goBack";
 import { SearchField } from "../search/SearchField";
 import { Button } from "../ui/Button";
-import { EmptyState } from "../ui/EmptyState";
+import { ScrollableEmptyState } from "../ui/EmptyState";
 import { PLUS_CLEARANCE } from "../ui/PlusButton";
 import { Text } from "../ui/Text";
 import { TagMenu } from "./TagMenu";
@@ -28,9 +28,9 @@ export function TagList(): ReactElement | null {
   if (!tags) return null;
   if (tags.length === 0) {
     return (
-      <EmptyState icon={TagIcon} color="mint" title={t("tags.empty.title")} message={t("tags.empty.message")}>
-        <Button label={t("search.chooseNote")} onPress={goToCanvas} />
-      </EmptyState>
+      <ScrollableEmptyState icon={TagIcon} color="mint" title={t("tags.empty.title")} message={t("tags.empty.message")}>
+        <Button label={t("common.goToNotes")} onPress={goToCanvas} />
+      </ScrollableEmptyState>
     );
   }
   return (

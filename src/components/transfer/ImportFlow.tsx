@@ -74,17 +74,23 @@ export function ImportFlow({ request }: { request: ImportRequest }): ReactElemen
   if (!preview || importing.busy) return dialog;
 
   const addsAnything = preview.plan.boards.length + preview.files > 0;
-  return (
-    <Sheet title={t(addsAnything ? "transfer.import.title" : "transfer.import.nothing")} onClose={close}>
-      <ImportSamples plan={preview.plan} />
-      <ImportTally tally={preview} />
-      <SkippedList messages={preview.skipped} />
+
+  const footer = (
+    <>
       <ErrorText message={importing.error} />
       {addsAnything ? (
         <Button label={t("transfer.import.confirm", { count: countOf(preview) })} onPress={() => importing.submit(preview)} />
       ) : (
         <Button {...chooseAgain} />
       )}
+    </>
+  );
+
+  return (
+    <Sheet title={t(addsAnything ? "transfer.import.title" : "transfer.import.nothing")} footer={footer} onClose={close}>
+      <ImportSamples plan={preview.plan} />
+      <ImportTally tally={preview} />
+      <SkippedList messages={preview.skipped} />
     </Sheet>
   );
 }

@@ -59,7 +59,15 @@ export function TrashRow({ item, now, onRestore, onErase }: Props): ReactElement
 }
 
 const styles = StyleSheet.create({
-  row: { marginBottom: SPACE.md, padding: SPACE.md, paddingBottom: SPACE.sm, gap: SPACE.xs, borderRadius: RADIUS.bar },
+  row: {
+    flexGrow: 1,
+    marginHorizontal: SPACE.sm,
+    marginBottom: SPACE.md,
+    padding: SPACE.md,
+    paddingBottom: SPACE.sm,
+    gap: SPACE.xs,
+    borderRadius: RADIUS.bar,
+  },
   head: { flexDirection: "row", alignItems: "center", gap: SPACE.md },
   words: { flex: 1 },
 });

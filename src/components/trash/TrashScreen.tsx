@@ -8,6 +8,7 @@ import { SPACE } from "@/constants/theme";
 import { LIMITS } from "@/domain/limits";
 import { hasExpired } from "@/domain/trash";
 import { useAction, useAppDispatch, useAppSelector } from "@/hooks/store";
+import { useColumns } from "@/hooks/useColumns";
 import { useLibraryQuery } from "@/hooks/useLibraryQuery";
 import { useNow } from "@/hooks/useNow";
 import { readTrash, type TrashItem } from "@/libs/database/trash";
@@ -21,7 +22,7 @@ import { RailScreen } from "../navigation/RailScreen";
 import { Banner } from "../ui/Banner";
 import { Chip } from "../ui/Chip";
 import { ConfirmDialog } from "../ui/ConfirmDialog";
-import { EmptyState } from "../ui/EmptyState";
+import { ScrollableEmptyState } from "../ui/EmptyState";
 import { Text } from "../ui/Text";
 import { RehomeSheet } from "./RehomeSheet";
 import { TrashRow } from "./TrashRow";
@@ -39,6 +40,7 @@ export function TrashScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const act = useAction();
   const now = useNow();
+  const columnCount = useColumns();
   const [homeless, setHomeless] = useState<TrashItem>();
   const [doomed, setDoomed] = useState<TrashItem[]>();
   const expired = items?.filter(({ deletedAt }) => hasExpired(deletedAt, now)).length ?? 0;
@@ -71,10 +73,11 @@ export function TrashScreen(): ReactElement {
       action={Boolean(items?.length) && <Chip label={t("trash.emptyIt")} onPress={() => setDoomed(items)} />}
     >
       {items?.length === 0 ? (
-        <EmptyState icon={TrashIcon} color="sand" title={t("trash.empty")} message={keptFor} />
+        <ScrollableEmptyState icon={TrashIcon} color="sand" title={t("trash.empty")} message={keptFor} />
       ) : (
         <FlashList
           data={items}
+          numColumns={columnCount}
           keyExtractor={({ id }) => id}
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.list}
@@ -99,6 +102,6 @@ export function TrashScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.xxl },
-  header: { paddingBottom: SPACE.md },
+  list: { paddingHorizontal: SPACE.sm, paddingBottom: SPACE.xxl },
+  header: { paddingHorizontal: SPACE.sm, paddingBottom: SPACE.md },
 });

@@ -9,6 +9,8 @@ import { Icon, type Glyph } from "./icons";
 import { Text } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
 
+export const BUTTON_HEIGHT = 52;
+
 export interface ButtonProps extends TouchableProps {
   label: string;
   /** A screen has one `accent` button. */
@@ -24,7 +26,7 @@ export function Button({ label, kind = "accent", icon, busy = false, onPress, st
     quiet: [palette.raised, palette.text],
     plain: ["transparent", palette.accent],
     danger: [palette.danger, palette.onDanger],
-  }[kind];
+  }[props.disabled && kind !== "plain" ? "quiet" : kind];
 
   return (
     <Touchable
@@ -43,7 +45,7 @@ export function Button({ label, kind = "accent", icon, busy = false, onPress, st
 
 const styles = StyleSheet.create({
   button: {
-    minHeight: 52,
+    minHeight: BUTTON_HEIGHT,
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.bar,

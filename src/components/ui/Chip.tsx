@@ -15,10 +15,11 @@ interface Props extends TouchableProps {
   selected?: boolean;
   /** For a chip that lies on a note's colour. */
   onNote?: boolean;
+  numberOfLines?: number;
 }
 
 /** A chip to press. It is drawn smaller than its target, so rows of them need no gap above or below. */
-export function Chip({ label, icon, selected = false, onNote = false, style, ...props }: Props): ReactElement {
+export function Chip({ label, icon, selected = false, onNote = false, numberOfLines, style, ...props }: Props): ReactElement {
   const palette = usePalette();
   const resting = onNote ? [ON_NOTE.chip, ON_NOTE.ink] : [palette.raised, palette.text];
   const [backgroundColor, color] = selected ? [palette.accent, palette.onAccent] : resting;
@@ -26,7 +27,7 @@ export function Chip({ label, icon, selected = false, onNote = false, style, ...
     <Touchable {...props} style={[styles.target, style]}>
       <View style={[styles.chip, { backgroundColor }]}>
         {icon && <Icon glyph={icon} size={16} color={color} />}
-        <Text variant="label" style={[styles.label, { color }]}>
+        <Text variant="label" numberOfLines={numberOfLines} style={[styles.label, { color }]}>
           {label}
         </Text>
       </View>

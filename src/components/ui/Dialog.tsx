@@ -6,6 +6,7 @@ import { RADIUS, SPACE } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 
 import { Button, type ButtonProps } from "./Button";
+import { ButtonRow } from "./ButtonRow";
 import { FieldGround } from "./Field";
 import { Layer } from "./Layer";
 import { Scrim } from "./Scrim";
@@ -38,11 +39,15 @@ export function Dialog({ title, message, actions, onDismiss, children }: Props):
           </Text>
           {message !== undefined && <Text tone="muted">{message}</Text>}
           <FieldGround value={IN_DIALOG}>{children}</FieldGround>
-          <View style={styles.actions}>
-            {actions.map((action) => (
-              <Button key={action.label} {...action} style={styles.action} />
-            ))}
-          </View>
+          {actions.length > 0 && (
+            <View style={styles.actions}>
+              <ButtonRow>
+                {actions.map((action) => (
+                  <Button key={action.label} {...action} />
+                ))}
+              </ButtonRow>
+            </View>
+          )}
         </ScrollView>
       </KeyboardAvoidingView>
     </Layer>
@@ -53,6 +58,5 @@ const styles = StyleSheet.create({
   centre: { flex: 1, margin: SPACE.lg, alignItems: "center", justifyContent: "center" },
   dialog: { flexGrow: 0, width: "100%", maxWidth: 420, borderRadius: RADIUS.sheet },
   content: { padding: 20, gap: SPACE.md },
-  actions: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm, marginTop: SPACE.xs },
-  action: { flexGrow: 1, maxWidth: "100%" },
+  actions: { marginTop: SPACE.xs },
 });

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import type { NoteColor } from "@/constants/noteColors";
 import { SPACE } from "@/constants/theme";
+import { useIsShortLandscape } from "@/hooks/useIsShortLandscape";
 
 import type { Glyph } from "./icons";
 import { IconTile } from "./IconTile";
@@ -18,17 +19,27 @@ interface Props {
 }
 
 export function EmptyState({ icon, color = "sky", title, message, children }: Props): ReactElement {
+  const isShortLandscape = useIsShortLandscape();
   return (
     <View style={styles.empty}>
-      <IconTile icon={icon} color={color} size={64} />
+      {!isShortLandscape && <IconTile icon={icon} color={color} size={64} />}
       <Text role="heading" aria-level={2} variant="heading" style={styles.words}>
         {title}
       </Text>
       <Text tone="muted" style={styles.words}>
         {message}
       </Text>
-      {children}
+      {children ? <View style={styles.action}>{children}</View> : null}
     </View>
+  );
+}
+
+/** An `EmptyState` for a parent that does not scroll. */
+export function ScrollableEmptyState(props: Props): ReactElement {
+  return (
+    <ScrollView contentContainerStyle={styles.scrollContent}>
+      <EmptyState {...props} />
+    </ScrollView>
   );
 }
 
@@ -37,9 +48,11 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
-    paddingVertical: SPACE.xxl,
+    paddingVertical: SPACE.xl,
     paddingHorizontal: SPACE.lg,
     gap: SPACE.md,
   },
-  words: { textAlign: "center", maxWidth: 360 },
+  words: { textAlign: "center", width: "100%", maxWidth: 360 },
+  action: { maxWidth: "100%", marginTop: SPACE.sm },
+  scrollContent: { flexGrow: 1 },
 });

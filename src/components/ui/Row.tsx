@@ -38,20 +38,23 @@ export function Row({
     <>
       {icon && <Icon glyph={icon} color={danger ? palette.danger : undefined} />}
       <View style={styles.words}>
-        <Text variant="row" tone={danger ? "danger" : "text"}>
-          {label}
-        </Text>
+        <View style={styles.headline}>
+          <Text variant="row" tone={danger ? "danger" : "text"} style={styles.text}>
+            {label}
+          </Text>
+          {value !== undefined && (
+            <Text variant="detail" tone="muted" style={styles.text}>
+              {value}
+            </Text>
+          )}
+        </View>
         {detail !== undefined && (
           <Text variant="detail" tone="muted">
             {detail}
           </Text>
         )}
       </View>
-      {value !== undefined && (
-        <Text variant="detail" tone="muted" style={styles.value}>
-          {value}
-        </Text>
-      )}
+
       {trailing}
       {chevron && <Icon glyph={ChevronRightIcon} size={16} color={palette.muted} />}
     </>
@@ -68,5 +71,13 @@ export function Row({
 const styles = StyleSheet.create({
   row: { minHeight: 48, paddingVertical: SPACE.sm, flexDirection: "row", alignItems: "center", gap: SPACE.md },
   words: { flex: 1 },
-  value: { maxWidth: "45%", textAlign: "right" },
+  // The value wraps below the label when both do not fit one line.
+  headline: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: SPACE.md,
+  },
+  text: { flexShrink: 1 },
 });

@@ -1,4 +1,5 @@
 import { memo, type ComponentType, type ReactElement } from "react";
+import { StyleSheet, type ViewStyle } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
 import { SIZE } from "@/constants/theme";
@@ -9,6 +10,7 @@ export interface GlyphProps {
   color?: string;
   strokeWidth?: number;
   "aria-hidden"?: boolean;
+  style?: ViewStyle;
 }
 
 /** A Heroicons outline icon, or one of ours in the same style. */
@@ -21,7 +23,7 @@ export const Icon = memo(function Icon({
   strokeWidth = 1.7,
 }: GlyphProps & { glyph: Glyph }): ReactElement {
   const palette = usePalette();
-  return <Shape aria-hidden size={size} color={color ?? palette.text} strokeWidth={strokeWidth} />;
+  return <Shape aria-hidden style={styles.icon} size={size} color={color ?? palette.text} strokeWidth={strokeWidth} />;
 });
 
 /** Makes an icon that Heroicons lacks from a path on its 24-unit grid. */
@@ -38,3 +40,7 @@ export function outlineGlyph(path: string): Glyph {
 export const PinIcon = outlineGlyph(
   "M14.5 3.5l6 6M15.5 4.5l-4.2 4.7-4.8.9-1.3 1.3 7.4 7.4 1.3-1.3.9-4.8 4.7-4.2M8.8 15.2L4 20"
 );
+
+const styles = StyleSheet.create({
+  icon: { flexShrink: 0 },
+});

@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from "react";
-import { Linking, StyleSheet, View } from "react-native";
+import { Linking } from "react-native";
 import { MicrophoneIcon, PauseIcon, StopIcon, TrashIcon } from "react-native-heroicons/outline";
 
-import { SPACE } from "@/constants/theme";
 import { formatLength } from "@/domain/voice/clips";
 import { t } from "@/libs/i18n";
 
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
+import { ButtonRow } from "../ui/ButtonRow";
 import { ConfirmDialog } from "../ui/ConfirmDialog";
 import { Sheet } from "../ui/Sheet";
 import { RecordingMeter } from "./RecordingMeter";
@@ -21,11 +21,22 @@ export function VoiceRecorder({ noteId, onClose }: { noteId: string; onClose: ()
   const paused = stage === "paused";
   const settings = { label: t("common.openSystemSettings"), onPress: () => Linking.openSettings() };
 
+  const footer = memo ? (
+    <Button
+      icon={stage === "unsaved" ? undefined : StopIcon}
+      label={t(stage === "unsaved" ? "common.tryAgain" : "media.voice.stop")}
+      busy={stage === "saving"}
+      onPress={memo.save}
+    />
+  ) : (
+    <Button icon={MicrophoneIcon} label={t("media.voice.record")} busy={starting} onPress={start} />
+  );
+
   return (
-    <Sheet title={t("media.voice.title")} onClose={onClose}>
+    <Sheet title={t("media.voice.title")} footer={footer} onClose={onClose}>
       <RecordingMeter state={state} />
       {error && <Banner warning message={error} action={error === t("media.voice.denied") ? settings : undefined} />}
-      <View style={styles.row}>
+      <ButtonRow>
         <Button
           kind="quiet"
           icon={TrashIcon}
@@ -35,7 +46,6 @@ export function VoiceRecorder({ noteId, onClose }: { noteId: string; onClose: ()
             memo?.setPaused(true);
             setDiscarding(true);
           }}
-          style={styles.half}
         />
         <Button
           kind="quiet"
@@ -43,19 +53,9 @@ export function VoiceRecorder({ noteId, onClose }: { noteId: string; onClose: ()
           label={t(paused ? "media.voice.resume" : "media.voice.pause")}
           disabled={!paused && stage !== "recording"}
           onPress={() => memo?.setPaused(!paused)}
-          style={styles.half}
         />
-      </View>
-      {memo ? (
-        <Button
-          icon={stage === "unsaved" ? undefined : StopIcon}
-          label={t(stage === "unsaved" ? "common.tryAgain" : "media.voice.stop")}
-          busy={stage === "saving"}
-          onPress={memo.save}
-        />
-      ) : (
-        <Button icon={MicrophoneIcon} label={t("media.voice.record")} busy={starting} onPress={start} />
-      )}
+      </ButtonRow>
+
       {discarding && memo && (
         <ConfirmDialog
           title={t("media.voice.discardTitle")}
@@ -68,8 +68,3 @@ export function VoiceRecorder({ noteId, onClose }: { noteId: string; onClose: ()
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: SPACE.sm },
-  half: { flex: 1 },
-});

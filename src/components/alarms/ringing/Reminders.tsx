@@ -40,7 +40,9 @@ function Panel({ inNote }: { inNote: boolean }): ReactElement | null {
   if (!ring && !missed.some(({ at }) => !inNote || at > screenOpenedAt)) return null;
   return (
     <View style={[styles.place, { top: insets.top + SPACE.sm }]}>
-      <View style={[styles.panel, { backgroundColor: palette.surface, borderColor: palette.line, boxShadow: palette.shadow }]}>
+      <View
+        style={[styles.panel, { backgroundColor: palette.surface, borderColor: palette.accent, boxShadow: palette.shadow }]}
+      >
         {ring ? <RingBanner key={ring.id} ring={ring} waiting={waiting.length} /> : <MissedList missed={missed} />}
       </View>
     </View>
@@ -56,5 +58,5 @@ export function Reminders(): ReactElement {
 
 const styles = StyleSheet.create({
   place: { position: "absolute", left: SPACE.sm, right: SPACE.sm, alignItems: "center", pointerEvents: "box-none" },
-  panel: { width: "100%", maxWidth: SIZE.sheet, paddingHorizontal: SPACE.md, borderRadius: RADIUS.plus, borderWidth: 1 },
+  panel: { width: "100%", maxWidth: SIZE.sheet, paddingHorizontal: SPACE.md, borderRadius: RADIUS.plus, borderWidth: 1.5 },
 });

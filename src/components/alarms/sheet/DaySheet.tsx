@@ -13,11 +13,11 @@ interface Props {
   near?: Wall;
   onPick: (day: Wall) => void;
   onClose: () => void;
-  children?: ReactNode;
+  footer?: ReactNode;
 }
 
 /** Picks a day with one tap. */
-export function DaySheet({ title, day, near, onPick, onClose, children }: Props): ReactElement {
+export function DaySheet({ title, day, near, onPick, onClose, footer }: Props): ReactElement {
   const now = useNow();
   const [month, setMonth] = useState(monthOf(day ?? near ?? wallAt(now)));
 
@@ -27,9 +27,8 @@ export function DaySheet({ title, day, near, onPick, onClose, children }: Props)
   }
 
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} footer={footer} onClose={onClose}>
       <MonthView steady month={month} chosen={day} onMonth={setMonth} onChoose={pick} />
-      {children}
     </Sheet>
   );
 }

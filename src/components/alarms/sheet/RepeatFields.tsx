@@ -69,9 +69,8 @@ export function RepeatFields({ draft, errors, change }: AlarmForm): ReactElement
           near={parseWall(draft.start)}
           onPick={(day) => change({ end: dayText(day) })}
           onClose={() => setPickingEnd(false)}
-        >
-          <Button kind="quiet" label={t("alarms.sheet.never")} onPress={neverEnd} />
-        </DaySheet>
+          footer={<Button kind="quiet" label={t("alarms.sheet.never")} onPress={neverEnd} />}
+        />
       )}
     </>
   );

@@ -54,8 +54,10 @@ export function TimeSheet({ time, onChange, onClose }: Props): ReactElement {
 
   const finish = (): void => (isTime(entry) ? onClose() : setTried(true));
 
+  const footer = <Button label={t("alarms.sheet.setTime", { time: timeOfDay(time) })} onPress={finish} />;
+
   return (
-    <Sheet title={t("alarms.sheet.time")} onClose={onClose}>
+    <Sheet title={t("alarms.sheet.time")} footer={footer} onClose={onClose}>
       <FieldRow>
         {PARTS.map((part) => (
           <Field
@@ -91,7 +93,6 @@ export function TimeSheet({ time, onChange, onClose }: Props): ReactElement {
           onChoose={(index) => enter({ [part]: choices[part][index] })}
         />
       ))}
-      <Button label={t("alarms.sheet.setTime", { time: timeOfDay(time) })} onPress={finish} />
     </Sheet>
   );
 }

@@ -2,8 +2,10 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { RADIUS, SPACE } from "@/constants/theme";
+import { MAX_FONT_SCALE, RADIUS, SPACE } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
+
+import { MaxFontScale } from "../../ui/Text";
 
 const HEIGHT = 52;
 const SMALL_PHONE = 340;
@@ -28,7 +30,11 @@ export function Bar({ edge, span = "whole", children }: Props): ReactElement {
     left: span === "middle" ? undefined : insets.left + side,
     right: span === "whole" ? insets.right + side : undefined,
   };
-  return <View style={[styles.bar, place, { backgroundColor: palette.surface, boxShadow: palette.shadow }]}>{children}</View>;
+  return (
+    <View style={[styles.bar, place, { backgroundColor: palette.surface, boxShadow: palette.shadow }]}>
+      <MaxFontScale value={MAX_FONT_SCALE.bar}>{children}</MaxFontScale>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -26,10 +26,11 @@ export function DuplicateSheet({ ids, boardId, onClose }: Props): ReactElement {
     void act(duplicateItems(ids, chosen));
   }
 
+  const footer = <Button label={t("common.duplicate")} disabled={chosen.length === 0} onPress={duplicate} />;
+
   return (
-    <Sheet title={t("canvas.duplicateTo")} onClose={onClose}>
+    <Sheet title={t("canvas.duplicateTo")} footer={footer} onClose={onClose}>
       <BoardChoices several chosen={chosen} onChoose={(id) => setChosen(xor(chosen, [id]))} />
-      <Button label={t("common.duplicate")} disabled={chosen.length === 0} onPress={duplicate} />
     </Sheet>
   );
 }

@@ -11,7 +11,20 @@ import { MenuSheet } from "../../ui/MenuSheet";
 import { nameOf } from "../noteLabel";
 import { useItemActions } from "./useItemActions";
 
-const ROWS = ["conflict", "rename", "pin", "duplicate", "move", "lock", "connect", "frame", "select", "fit", "delete"] as const;
+const ROWS = [
+  "conflict",
+  "rename",
+  "pin",
+  "tags",
+  "duplicate",
+  "move",
+  "lock",
+  "connect",
+  "frame",
+  "select",
+  "fit",
+  "delete",
+] as const;
 
 interface Props {
   ids: readonly string[];

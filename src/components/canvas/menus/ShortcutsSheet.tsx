@@ -10,9 +10,16 @@ import { Sheet } from "../../ui/Sheet";
 import { Text } from "../../ui/Text";
 import { COMMANDS, SHORTCUTS } from "../input/shortcuts";
 
+const NAMED_KEYS = ["Mod", "Shift", "Alt", "Delete", "Esc"] as const;
+
+function getKeyLabel(key: string): string {
+  if (key === "Mod" && /mac|ios/i.test(osName ?? "")) return "⌘";
+  const namedKey = NAMED_KEYS.find((name) => name === key);
+  return namedKey ? t(`canvas.keyNames.${namedKey}`) : key;
+}
+
 export function ShortcutsSheet({ onClose }: { onClose: () => void }): ReactElement {
   const palette = usePalette();
-  const mod = /mac|ios/i.test(osName ?? "") ? "⌘" : "Ctrl";
   const rows: [string, readonly string[]][] = [
     ...COMMANDS.map((command): [string, readonly string[]] => [t(`canvas.keys.${command}`), SHORTCUTS[command].shown]),
     [t("canvas.keys.wheelZoom"), ["Mod", t("canvas.keys.wheel")]],
@@ -29,7 +36,7 @@ export function ShortcutsSheet({ onClose }: { onClose: () => void }): ReactEleme
             </Text>
             {keys.map((key) => (
               <Text key={key} variant="tiny" style={[styles.key, { backgroundColor: palette.raised }]}>
-                {key === "Mod" ? mod : key}
+                {getKeyLabel(key)}
               </Text>
             ))}
           </View>

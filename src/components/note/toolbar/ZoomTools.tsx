@@ -26,7 +26,7 @@ export function ZoomTools({ note: { id, textZoom } }: { note: OpenNote }): React
 
   return (
     <>
-      <Text variant="label" numberOfLines={1} style={styles.name}>
+      <Text variant="label" style={styles.name}>
         {t("editor.zoom")}
       </Text>
       <Tool icon={MagnifyingGlassMinusIcon} label={t("editor.zoomOut")} {...step(smaller)} />

@@ -1,0 +1,16 @@
+import { Children, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { SPACE } from "@/constants/theme";
+
+/** Buttons that share a row, and stack when their labels do not fit. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.row}>{Children.map(children, (button) => button && <View style={styles.cell}>{button}</View>)}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
+  cell: { flexGrow: 1, maxWidth: "100%" },
+});
