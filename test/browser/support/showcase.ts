@@ -45,7 +45,12 @@ function notesOf() {
       pinned: true,
       body: checklist("x Sourdough", "Tomatoes", "Basil", "Flowers"),
     }),
-    card("lake", "Lake weekend", "sky", 204, 100, { body: JSON.stringify(LAKE_BODY), autoHeight: false, height: 262 }),
+    card("lake", "Lake weekend", "sky", 204, 100, {
+      body: JSON.stringify(LAKE_BODY),
+      autoHeight: false,
+      height: 262,
+      updatedAt: daysAgo(0.01),
+    }),
     card("plants", "Water the plants", "mint", 22, 300, { text: "The fern needs more than you think." }),
     card("song", "Song idea", "rose", 206, 382),
     card("read", "Read later", "apricot", 14, 452),
@@ -97,7 +102,7 @@ function recordsOf(photo) {
     attachments: [
       anAttachment("lake", { ...picture, name: "North shore.png", ocrText: "Cabins to let" }),
       anAttachment("song", { ...clip, name: "Chorus" }),
-      anAttachment("song", { ...clip, name: "Second verse" }),
+      anAttachment("song", { ...clip, name: "Second verse", createdAt: daysAgo(1) }),
       anAttachment("boiler", { name: "invoice.pdf", fileKey: "document", bytes: 120_000 }),
     ],
     linkCards: [
@@ -121,7 +126,7 @@ function recordsOf(photo) {
     versions: ["Find a cabin", "Book the cabin", "Book the cabin before Friday."].flatMap((text, index) =>
       archiveOf(
         { note: { ...notes[1], body: JSON.stringify(bodyFromText(text)) }, parts: [] },
-        { id: `lake.${index}`, createdAt: daysAgo(2.3 - index), deviceId: "tablet" }
+        { id: `lake.${String(index).padStart(10, "0")}`, createdAt: daysAgo(2.3 - index), deviceId: "tablet" }
       )
     ),
   };
@@ -134,6 +139,13 @@ const reworded = (json, reword) =>
     if (key === "body" || key === "snapshot") return JSON.stringify(reworded(value, reword));
     return ["name", "title", "text", "excerpt", "label", "siteName", "ocrText"].includes(key) ? reword(value) : value;
   });
+
+/** Every text in the library that its owner wrote. */
+export function listShowcaseTexts() {
+  const texts = [];
+  reworded(JSON.stringify(recordsOf(null)), (text) => texts.push(text));
+  return texts.filter((text) => /\w/.test(text));
+}
 
 const drawLake = (page) =>
   page.evaluate(() => {

@@ -1,0 +1,33 @@
+import { aBoard, anAlarm, anAttachment, aNote } from "../../support/library";
+import { button, expect, test } from "../support/app";
+
+const LIBRARY = {
+  boards: [aBoard()],
+  notes: [aNote({ id: "dentist", title: "Dentist" })],
+  alarms: [anAlarm("dentist", { start: "2027-02-10T14:30" })],
+  attachments: [anAttachment("dentist", { bytes: 500_000 })],
+};
+
+const EXPECTED_FORMATS = {
+  "en-US": { date: "Wednesday, February 10", time: /2:30\sPM/, weekdays: /^SMTWTFS/, size: "0.5 MB" },
+  "de-DE": { date: "Mittwoch, 10. Februar", time: /14:30/, weekdays: /^MDMDFSS/, size: "0,5 MB" },
+};
+
+for (const [locale, expected] of Object.entries(EXPECTED_FORMATS)) {
+  test.describe(locale, () => {
+    test.use({ locale });
+    test.beforeEach(({ page }) => page.clock.install({ time: "2027-02-10T08:00+01:00" }));
+
+    test("dates, times and the week follow the device's locale", async ({ page, launch }) => {
+      await launch(LIBRARY, { path: "/calendar" });
+      await expect(page.getByRole("heading", { level: 2 })).toHaveText(expected.date);
+      await expect(button(page, /^Dentist/)).toContainText(expected.time);
+      await expect(page.getByRole("radiogroup")).toHaveText(expected.weekdays);
+    });
+
+    test("numbers follow the device's locale", async ({ page, launch }) => {
+      await launch(LIBRARY, { path: "/boards" });
+      await expect(button(page, /^Home, 1 note/)).toContainText(expected.size);
+    });
+  });
+}
