@@ -35,7 +35,10 @@ test.beforeEach(async ({ page }) => {
   await setPermission(page, "granted");
 });
 
-test("a sixth alarm is refused, five chips remain, and one can be switched off or deleted", async ({ page, launch }) => {
+test("acceptance: a sixth alarm is refused, five chips remain, and one can be switched off or deleted", async ({
+  page,
+  launch,
+}) => {
   const alarms = [1, 2, 3, 4, 5].map((day) => anAlarm("n", { start: `2027-02-0${day}T09:00` }));
   await launch({ boards, notes, alarms }, { path: "/note/n" });
   await button(page, "Add alarm").click();
@@ -53,7 +56,7 @@ test("a sixth alarm is refused, five chips remain, and one can be switched off o
   await expect(chips(page)).toHaveCount(4);
 });
 
-test("weekly on Mon, Wed and Fri from next month has dots only from its start, takes 3 slots, and downloads", async ({
+test("acceptance: weekly on Mon, Wed and Fri from next month has dots only from its start, takes 3 slots, and downloads", async ({
   page,
   launch,
 }) => {
@@ -96,7 +99,10 @@ test("weekly on Mon, Wed and Fri from next month has dots only from its start, t
   await expect(field(page, "Title")).toHaveValue("Dentist");
 });
 
-test("a deleted board's alarm is not pending, and is again once the board is restored", async ({ page, launch }) => {
+test("acceptance: a deleted board's alarm is not pending, and is again once the board is restored", async ({
+  page,
+  launch,
+}) => {
   await launch({ boards, notes, alarms: [anAlarm("n")] }, { path: "/boards", device: { boardHistory: ["home", "work"] } });
   await button(page, "More for Home").click();
   await button(page, "Delete").click();

@@ -13,7 +13,10 @@ test.beforeEach(async ({ page, launch }) => {
   await openCard(page, "Boiler");
 });
 
-test("a photo with the word “invoice” is found by that word, on the device, until it is removed", async ({ page, baseURL }) => {
+test("acceptance: a photo with the word “invoice” is found by that word, on the device, until it is removed", async ({
+  page,
+  baseURL,
+}) => {
   test.slow();
   const elsewhere = [];
   page.context().on("request", (request) => request.url().includes(baseURL) || elsewhere.push(request.url()));

@@ -14,7 +14,9 @@ const notes = [
   aNote({ id: "market", title: "Market", x: 40, y: 600, body: checklist("Bread", "Basil") }),
 ];
 
-test("a new board is empty and shows the + hint; a note written and dragged there survives a reload", async ({ page }) => {
+test("acceptance: a new board is empty and shows the + hint; a note written and dragged there survives a reload", async ({
+  page,
+}) => {
   await page.goto("/");
   await field(page, "Board name").fill("Ideas");
   await button(page, "Create board").click();

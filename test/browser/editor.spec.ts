@@ -149,7 +149,7 @@ test("a pasted lone address becomes a card that is kept for offline use", async 
   await expect(link.locator("img")).toHaveJSProperty("naturalWidth", 40);
 });
 
-test("at a text zoom of 1000% nothing is clipped and the editor scrolls", async ({ page, launch }) => {
+test("acceptance: at a text zoom of 1000% nothing is clipped and the editor scrolls", async ({ page, launch }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await launch(withNote());
   await openCard(page, "Trip");

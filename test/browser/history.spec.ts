@@ -6,7 +6,10 @@ import { noteText, openCard } from "./support/editor";
 
 const versions = (page) => page.getByRole("button", { name: /\d:\d\d:\d\d/ });
 
-test("a note edited three times is restored to its first version, which is listed as a new one", async ({ page, launch }) => {
+test("acceptance: a note edited three times is restored to its first version, which is listed as a new one", async ({
+  page,
+  launch,
+}) => {
   await launch({ boards: [aBoard()] });
   for (const text of ["first", "second", "third"]) {
     if (text === "first") {

@@ -27,7 +27,7 @@ test.describe("installed", () => {
     await page.locator("#shared").evaluate((input) => input.form.submit());
   }
 
-  test("a PDF shared from another app becomes one new note in Work, though the app restarts on the Share Sheet", async ({
+  test("acceptance: a PDF shared from another app becomes one new note in Work, though the app restarts on the Share Sheet", async ({
     page,
     launch,
   }) => {

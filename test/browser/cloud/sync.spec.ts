@@ -13,7 +13,7 @@ test.beforeEach(async ({ page, secondDevice, launch }) => {
   }
 });
 
-test("a note made in airplane mode appears on a second device within 30 seconds of reconnecting", async ({
+test("acceptance: a note made in airplane mode appears on a second device within 30 seconds of reconnecting", async ({
   page,
   secondDevice,
 }) => {

@@ -4,7 +4,11 @@ import { button, field } from "../support/app";
 
 const ad = (page) => page.getByRole("link", { name: /^Ad / });
 
-test("ad removal bought on a phone applies on a tablet that signs in", async ({ page, launch, secondDevice: tablet }) => {
+test("acceptance: ad removal bought on a phone applies on a tablet that signs in", async ({
+  page,
+  launch,
+  secondDevice: tablet,
+}) => {
   const address = newAddress();
   await launch({ boards: [aBoard({ name: "Home" })] }, { path: "/boards" });
   await ad(page).click();
