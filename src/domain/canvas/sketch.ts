@@ -26,10 +26,10 @@ export function sketchPaths<Shape extends Box>(
     const x = grid * Math.round(((shape.x - region.x) * zoom) / grid);
     const y = grid * Math.round(((shape.y - region.y) * zoom) / grid);
 
-    // Thousands of cards can fall on one spot, in a pile or from far away.
-    const spot = x * 16384 + y;
-    if (drawn.get(spot) === width * height) continue;
-    drawn.set(spot, width * height);
+    // In a pile or at low zoom, thousands of cards can share a grid cell. One outline per cell and size is enough.
+    const cellKey = Math.round(x / SMALLEST_MARK) * 16384 + Math.round(y / SMALLEST_MARK);
+    if (drawn.get(cellKey) === width * height) continue;
+    drawn.set(cellKey, width * height);
 
     const [across, down] = [width - 2 * r, height - 2 * r];
     const outline =

@@ -16,9 +16,9 @@ export const loadCurrentBoard =
         if (boardId === getState().openBoard.boardId) return;
         const board = boardId && {
           boardId,
-          faces: await reader.boardFaces(boardId),
           frames: await reader.children("frames", [boardId]),
           connectors: await reader.children("connectors", [boardId]),
+          faces: await reader.boardFaces(boardId),
         };
         dispatch(boardLoaded(board || NO_BOARD));
       })
