@@ -4,6 +4,7 @@ import { ComputerDesktopIcon, DevicePhoneMobileIcon } from "react-native-heroico
 
 import type { NoteColor } from "@/constants/noteColors";
 import { SPACE } from "@/constants/theme";
+import { useIsShortLandscape } from "@/hooks/useIsShortLandscape";
 
 import type { Glyph } from "../ui/icons";
 import { IconTile } from "../ui/IconTile";
@@ -22,28 +23,37 @@ interface Props {
 /** A narrow page about something that reaches all the user's devices, with its actions under the thumb. */
 export function Pitch({ icon, color, title, children }: Props): ReactElement {
   const size = useWindowDimensions().height < TALL ? 52 : 104;
+  const hasTwoColumns = useIsShortLandscape();
   return (
-    <View style={styles.column}>
-      <View style={styles.picture}>
-        <View style={styles.left}>
-          <IconTile icon={DevicePhoneMobileIcon} color="butter" size={size * 0.7} />
+    <View style={[styles.page, hasTwoColumns ? styles.twoColumns : styles.oneColumn]}>
+      <View style={[styles.headline, hasTwoColumns && styles.column]}>
+        <View style={[styles.picture, hasTwoColumns && styles.compactPicture]}>
+          <View style={styles.left}>
+            <IconTile icon={DevicePhoneMobileIcon} color="butter" size={size * 0.7} />
+          </View>
+          <IconTile icon={icon} color={color} size={size} />
+          <View style={styles.right}>
+            <IconTile icon={ComputerDesktopIcon} color="mint" size={size * 0.7} />
+          </View>
         </View>
-        <IconTile icon={icon} color={color} size={size} />
-        <View style={styles.right}>
-          <IconTile icon={ComputerDesktopIcon} color="mint" size={size * 0.7} />
-        </View>
+        <Text role="heading" aria-level={2} variant="title">
+          {title}
+        </Text>
       </View>
-      <Text role="heading" aria-level={2} variant="title">
-        {title}
-      </Text>
-      {children}
+      <View style={[styles.body, hasTwoColumns && styles.column]}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { flexGrow: 1, width: "100%", maxWidth: 440, alignSelf: "center", padding: SPACE.sm, gap: SPACE.md },
-  picture: { flexGrow: 1, maxHeight: 380, flexDirection: "row", alignItems: "center", justifyContent: "center", gap: SPACE.lg },
+  page: { flexGrow: 1, width: "100%", alignSelf: "center", padding: SPACE.sm },
+  oneColumn: { maxWidth: 440, gap: SPACE.md },
+  twoColumns: { flexDirection: "row", gap: SPACE.xl },
+  column: { flex: 1, justifyContent: "center" },
+  headline: { flexGrow: 1, maxHeight: 520, gap: SPACE.md },
+  body: { gap: SPACE.md },
+  picture: { flexGrow: 1, flexDirection: "row", alignItems: "center", justifyContent: "center", gap: SPACE.lg },
+  compactPicture: { flexGrow: 0, justifyContent: "flex-start" },
   left: { transform: [{ translateY: SPACE.sm }, { rotate: "-9deg" }] },
   right: { transform: [{ translateY: SPACE.sm }, { rotate: "8deg" }] },
 });

@@ -11,6 +11,7 @@ import { t } from "@/libs/i18n";
 import { formatDay } from "@/libs/locale";
 
 import { EmptyState } from "../ui/EmptyState";
+import { LoadingIndicator } from "../ui/LoadingIndicator";
 import { Text } from "../ui/Text";
 import { NotificationBanner } from "./NotificationBanner";
 import { OccurrenceRow } from "./OccurrenceRow";
@@ -47,7 +48,7 @@ export function UpcomingAlarms({ noteIds }: { noteIds?: Iterable<string> }): Rea
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.list}
       ListHeaderComponent={header}
-      ListEmptyComponent={alarms && rows ? empty : null}
+      ListEmptyComponent={alarms && rows ? empty : LoadingIndicator}
       renderItem={({ item, index }) => (
         <View>
           {dayOf(rows?.[index - 1]?.wall ?? 0) !== dayOf(item.wall) && (

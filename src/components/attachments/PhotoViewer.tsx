@@ -12,6 +12,7 @@ import { useMediaUri } from "@/hooks/useMediaUri";
 import { t } from "@/libs/i18n";
 import { removeAttachment, shareAttachment } from "@/store/attachments/actions";
 
+import { LayerNotice } from "../feedback/NoticeBar";
 import { IconButton } from "../ui/IconButton";
 import { Layer } from "../ui/Layer";
 import { Text } from "../ui/Text";
@@ -97,6 +98,7 @@ export default function PhotoViewer({ photos, photo, editable, onView }: Props):
           )}
         </View>
       </View>
+      <LayerNotice />
     </Layer>
   );
 }

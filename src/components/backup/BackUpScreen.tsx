@@ -6,6 +6,7 @@ import { readHoldings } from "@/libs/database/holdings";
 import { t } from "@/libs/i18n";
 
 import { Screen } from "../navigation/Screen";
+import { LoadingIndicator } from "../ui/LoadingIndicator";
 import { BackUpForm } from "./BackUpForm";
 import { BackupMade } from "./BackupMade";
 
@@ -14,6 +15,7 @@ export function BackUpScreen(): ReactElement {
   const [made, setMade] = useState<MadeBackup>();
   return (
     <Screen title={t("backup.title")}>
+      {!holdings && <LoadingIndicator />}
       {made ? <BackupMade {...made} /> : holdings && <BackUpForm holdings={holdings} onMade={setMade} />}
     </Screen>
   );

@@ -38,16 +38,16 @@ export function WelcomeNotes(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  picture: { width: 288, height: 236 },
+  picture: { width: 288 },
   note: {
-    position: "absolute",
     width: 144,
     padding: SPACE.md,
     gap: SPACE.xs,
     borderRadius: RADIUS.card,
     alignItems: "flex-start",
   },
-  alarm: { left: -4, top: 8, backgroundColor: NOTE_COLORS.sky, transform: [{ rotate: "-6deg" }] },
-  place: { right: -4, top: 44, backgroundColor: NOTE_COLORS.mint, transform: [{ rotate: "5deg" }] },
-  idea: { left: 48, top: 146, width: 160, backgroundColor: NOTE_COLORS.butter },
+  alarm: { position: "absolute", left: -4, top: 8, backgroundColor: NOTE_COLORS.sky, transform: [{ rotate: "-6deg" }] },
+  place: { position: "absolute", right: -4, top: 44, backgroundColor: NOTE_COLORS.mint, transform: [{ rotate: "5deg" }] },
+  // In the flow, so that a longer translation makes the picture taller.
+  idea: { marginLeft: 48, marginTop: 146, width: 160, backgroundColor: NOTE_COLORS.butter },
 });

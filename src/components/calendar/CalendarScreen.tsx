@@ -15,6 +15,7 @@ import { formatWall } from "../alarms/describe";
 import { OccurrenceRow } from "../alarms/OccurrenceRow";
 import { useActiveAlarms, useWithFaces } from "../alarms/useAlarms";
 import { Screen } from "../navigation/Screen";
+import { LoadingIndicator } from "../ui/LoadingIndicator";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 import { MonthView } from "./MonthView";
@@ -89,7 +90,7 @@ export function CalendarScreen(): ReactElement {
                 {dayHeading}
               </>
             }
-            ListEmptyComponent={alarms && occurrences.length === 0 ? empty : null}
+            ListEmptyComponent={alarms && occurrences.length === 0 ? empty : LoadingIndicator}
             renderItem={({ item }) => <OccurrenceRow occurrence={item} now={now} />}
           />
         </View>

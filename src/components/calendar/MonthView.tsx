@@ -3,7 +3,7 @@ import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { ChevronDownIcon, ChevronLeftIcon, ChevronRightIcon, ChevronUpIcon } from "react-native-heroicons/outline";
 
-import { SIZE, SPACE } from "@/constants/theme";
+import { RADIUS, SIZE, SPACE } from "@/constants/theme";
 import { monthStart } from "@/domain/alarms/wall";
 import { t } from "@/libs/i18n";
 
@@ -70,7 +70,15 @@ const styles = StyleSheet.create({
   // On the narrowest phones it reaches into the margin, so that each day stays a full target.
   view: { width: "100%", minWidth: 7 * SIZE.target, alignSelf: "center" },
   header: { flexDirection: "row", alignItems: "center", gap: SPACE.xs },
-  name: { flex: 1, minHeight: SIZE.target, paddingLeft: SPACE.sm, flexDirection: "row", alignItems: "center", gap: 6 },
+  name: {
+    flex: 1,
+    borderRadius: RADIUS.card,
+    minHeight: SIZE.target,
+    paddingLeft: SPACE.sm,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+  },
   words: { flexShrink: 1 },
   year: { padding: SPACE.sm },
 });

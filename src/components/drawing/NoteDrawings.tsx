@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { TrashIcon } from "react-native-heroicons/outline";
 
 import { ON_NOTE } from "@/constants/noteColors";
-import { RADIUS, SPACE } from "@/constants/theme";
+import { RADIUS, SIZE, SPACE } from "@/constants/theme";
 import type { Drawing } from "@/domain/records";
 import { useAction } from "@/hooks/store";
 import { useNoteParts } from "@/hooks/useNoteParts";
@@ -43,6 +43,12 @@ export function NoteDrawings({ noteId }: { noteId: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  frame: { padding: SPACE.sm, borderRadius: RADIUS.card, borderWidth: 1.5, borderColor: ON_NOTE.chip },
+  frame: {
+    padding: SPACE.sm,
+    paddingRight: SIZE.target,
+    borderRadius: RADIUS.card,
+    borderWidth: 1.5,
+    borderColor: ON_NOTE.chip,
+  },
   remove: { position: "absolute", top: 0, right: 0 },
 });

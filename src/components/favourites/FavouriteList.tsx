@@ -17,6 +17,7 @@ import { SearchLink } from "../search/SearchField";
 import { Button } from "../ui/Button";
 import { ScrollableEmptyState } from "../ui/EmptyState";
 import { PinIcon } from "../ui/icons";
+import { LoadingIndicator } from "../ui/LoadingIndicator";
 import { PLUS_CLEARANCE } from "../ui/PlusButton";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
@@ -61,6 +62,7 @@ export function FavouriteList(): ReactElement {
               {faces && t("search.favourites.count", { count: faces.length })}
             </Text>
           }
+          ListEmptyComponent={LoadingIndicator}
           renderItem={({ item }) => <Favourite face={item} />}
         />
       )}

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -13,6 +13,14 @@ import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 
 const SHOWN_MS = 8000;
+
+function NoticeText({ text }: { text: string }): ReactElement {
+  return (
+    <Text variant="small" numberOfLines={6} style={styles.text}>
+      {text}
+    </Text>
+  );
+}
 
 /** The snackbar: what just happened or failed, with Undo where there is something to undo. */
 export function NoticeBar(): ReactElement {
@@ -38,9 +46,7 @@ export function NoticeBar(): ReactElement {
     <View role="status" style={[styles.place, { bottom: insets.bottom + PLUS_CLEARANCE }]}>
       {notice && (
         <View style={styles.bar}>
-          <Text variant="small" numberOfLines={6} style={styles.text}>
-            {notice.text}
-          </Text>
+          <NoticeText text={notice.text} />
           {stepId !== undefined && (
             <Touchable onPress={() => undo(stepId)} style={styles.undo}>
               <Text variant="strong" style={styles.undoLabel}>
@@ -50,6 +56,21 @@ export function NoticeBar(): ReactElement {
           )}
         </View>
       )}
+    </View>
+  );
+}
+
+/** Repeats, at the top of a layer, each notice that arrives while the layer covers `NoticeBar`. */
+export function LayerNotice(): ReactElement | null {
+  const notice = useAppSelector((state) => state.feedback.notice);
+  const [initialNotice] = useState(notice);
+  const insets = useSafeAreaInsets();
+  if (!notice || notice === initialNotice || notice.undoStepId !== undefined) return null;
+  return (
+    <View aria-hidden style={[styles.place, { top: insets.top + SPACE.lg }]}>
+      <View style={styles.bar}>
+        <NoticeText text={notice.text} />
+      </View>
     </View>
   );
 }

@@ -14,6 +14,7 @@ import { completeHistory } from "@/store/history/actions";
 import { Screen } from "../navigation/Screen";
 import { Banner } from "../ui/Banner";
 import { ScrollableEmptyState } from "../ui/EmptyState";
+import { LoadingIndicator } from "../ui/LoadingIndicator";
 import { Text } from "../ui/Text";
 import { VersionRow } from "./VersionRow";
 import { VersionSheet } from "./VersionSheet";
@@ -60,6 +61,7 @@ export function HistoryScreen({ noteId, conflictId }: { noteId: string; conflict
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.list}
           ListHeaderComponent={header}
+          ListEmptyComponent={LoadingIndicator}
           renderItem={({ item, index }) => (
             <VersionRow
               version={item}

@@ -51,17 +51,18 @@ export function Screen({ title, action, scroll = true, section, maxWidth = SIZE.
     );
   }
 
+  const sideStyle = [styles.side, { flexBasis: action ? 72 : SIZE.target }];
   const back = <IconButton icon={ChevronLeftIcon} label={t("common.back")} onPress={goBack} />;
   return (
     <Ground>
       <SafeAreaView style={[styles.column, { maxWidth }]}>
         {typeof title === "string" ? (
           <View style={styles.header}>
-            <View style={styles.side}>{back}</View>
+            <View style={sideStyle}>{back}</View>
             <Text role="heading" variant="strong" style={styles.title}>
               {title}
             </Text>
-            <View style={[styles.side, styles.end]}>{action}</View>
+            <View style={[sideStyle, styles.end]}>{action}</View>
           </View>
         ) : (
           <View style={styles.header}>
@@ -78,7 +79,7 @@ export function Screen({ title, action, scroll = true, section, maxWidth = SIZE.
 const styles = StyleSheet.create({
   column: { flex: 1, width: "100%", alignSelf: "center" },
   header: { minHeight: 60, padding: SPACE.sm, flexDirection: "row", alignItems: "center" },
-  side: { flexGrow: 1, flexBasis: 72, alignItems: "flex-start" },
+  side: { flexGrow: 1, alignItems: "flex-start" },
   end: { alignItems: "flex-end" },
   title: { flexShrink: 1, textAlign: "center" },
   body: { flex: 1 },

@@ -18,6 +18,7 @@ import { goToCanvas } from "../navigation/goBack";
 import { RailScreen } from "../navigation/RailScreen";
 import { Button } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
+import { LoadingIndicator } from "../ui/LoadingIndicator";
 import { Text } from "../ui/Text";
 import { AccessBanner } from "./AccessBanner";
 import { PlaceRow } from "./PlaceRow";
@@ -74,6 +75,7 @@ export function PlacesScreen(): ReactElement {
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.list}
           ListHeaderComponent={header}
+          ListEmptyComponent={LoadingIndicator}
           renderItem={({ item }) => <PlaceRow {...item} />}
         />
       )}

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { isBlank, type Search } from "@/libs/database/search";
 
 import { UpcomingAlarms } from "../alarms/UpcomingAlarms";
+import { LoadingIndicator } from "../ui/LoadingIndicator";
 import { NoMatches } from "./NoMatches";
 import { ResultList } from "./ResultList";
 import { SearchPage } from "./SearchPage";
@@ -16,10 +17,10 @@ interface Props {
   onRespell: (query: string) => void;
 }
 
-export function SearchResults({ search, alarm, onOpen, onRespell }: Props): ReactElement | null {
+export function SearchResults({ search, alarm, onOpen, onRespell }: Props): ReactElement {
   const results = useResults(search);
   if (alarm && isBlank(search)) return <UpcomingAlarms />;
-  if (!results) return null;
+  if (!results) return <LoadingIndicator />;
   if (alarm) return <UpcomingAlarms noteIds={results.noteIds} />;
   if (results.noteIds.length > 0) return <ResultList results={results} onOpen={onOpen} />;
   return (

@@ -13,19 +13,20 @@ import { goToCanvas } from "../navigation/goBack";
 import { SearchField } from "../search/SearchField";
 import { Button } from "../ui/Button";
 import { ScrollableEmptyState } from "../ui/EmptyState";
+import { LoadingIndicator } from "../ui/LoadingIndicator";
 import { PLUS_CLEARANCE } from "../ui/PlusButton";
 import { Text } from "../ui/Text";
 import { TagMenu } from "./TagMenu";
 import { TagRow } from "./TagRow";
 import { useCountedTags } from "./useTags";
 
-export function TagList(): ReactElement | null {
+export function TagList(): ReactElement {
   const tags = useCountedTags();
   const columns = useColumns();
   const [typed, setTyped] = useState("");
   const [menuFor, setMenuFor] = useState<CountedTag>();
 
-  if (!tags) return null;
+  if (!tags) return <LoadingIndicator />;
   if (tags.length === 0) {
     return (
       <ScrollableEmptyState icon={TagIcon} color="mint" title={t("tags.empty.title")} message={t("tags.empty.message")}>

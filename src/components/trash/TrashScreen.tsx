@@ -23,6 +23,7 @@ import { Banner } from "../ui/Banner";
 import { Chip } from "../ui/Chip";
 import { ConfirmDialog } from "../ui/ConfirmDialog";
 import { ScrollableEmptyState } from "../ui/EmptyState";
+import { LoadingIndicator } from "../ui/LoadingIndicator";
 import { Text } from "../ui/Text";
 import { RehomeSheet } from "./RehomeSheet";
 import { TrashRow } from "./TrashRow";
@@ -82,6 +83,7 @@ export function TrashScreen(): ReactElement {
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.list}
           ListHeaderComponent={header}
+          ListEmptyComponent={LoadingIndicator}
           renderItem={({ item }) => (
             <TrashRow item={item} now={now} onRestore={() => restore(item)} onErase={() => setDoomed([item])} />
           )}

@@ -17,6 +17,7 @@ import { usePalette } from "@/hooks/usePalette";
 import { t } from "@/libs/i18n";
 
 import { inBrowser } from "../canvas/inBrowser";
+import { LayerNotice } from "../feedback/NoticeBar";
 import { BUTTON_HEIGHT } from "./Button";
 import { FieldGround } from "./Field";
 import { IconButton } from "./IconButton";
@@ -130,6 +131,7 @@ export function Sheet({ title, aside, footer, onClose, children }: Props): React
           </BottomSheetScrollView>
         </BottomSheet>
       </FooterContent>
+      <LayerNotice />
     </Layer>
   );
 }

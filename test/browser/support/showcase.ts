@@ -57,7 +57,7 @@ function notesOf() {
     card("gifts", "Gift list", "lilac", 200, 496, { locked: true, text: "A kite" }),
     card("boiler", "Boiler service", "aqua", 110, 640, { text: "Ask about the valve" }),
     card("shelf", "Shelf for the hall", "sand", 450, 150),
-    card("wood", "Buy the wood", "lime", 730, 190, { text: "Oak, two boards" }),
+    card("wood", "Buy the wood", "lime", 730, 190, { text: "Oak, two boards", conflictVersionId: "wood.unsynced" }),
     card("summer", "Summer", "sea", 470, 480, { bgType: "illustration", text: "Learn to sail\nSwim every day" }),
     card("old", "Old shopping list", "coral", 0, 0, { deletedAt: daysAgo(2) }),
     card("boxes", "Boxes", "iris", 0, 0, { boardId: "move", deletedAt: daysAgo(9) }),

@@ -4,7 +4,7 @@ import { readFile } from "node:fs/promises";
 import { withCode, newAddress } from "../../../support/codes";
 import { aBoard, aNote, databaseBytes } from "../../../support/library";
 import { tapCode } from "../../support/lock";
-import { bring } from "../../support/media";
+import { A_PDF, bring } from "../../support/media";
 import { installShowcase, SHOWCASE_TIME } from "../../support/showcase";
 import { leaveApp, writeStorage } from "../../support/storage";
 
@@ -46,6 +46,19 @@ export const stallDatabase = ({ page }) => page.evaluate(() => void (Worker.prot
 export const fillField = (label, text) => (user) => user.fill(label, user.translate(text));
 
 export const dropText = ({ page, translate }) => bring(page, { "text/plain": translate("Call the plumber") });
+
+export const dragFileOverPage = ({ page }) => bring(page, { files: [A_PDF] }, "dragenter");
+
+export async function deleteOnlyBoard(user) {
+  await user.page.goto("/boards");
+  await user.press("More for Home", "Delete");
+}
+
+export async function forgetPasscode(user) {
+  await user.press("Passcode", ..."4821", "Next", ..."4821");
+  await user.layers.waitFor({ state: "detached" });
+  await user.press("Passcode", "Change passcode", "Forgot passcode?");
+}
 
 export async function reopenAfterThreeDays({ page }) {
   await leaveApp(page);
