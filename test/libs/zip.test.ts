@@ -1,11 +1,12 @@
 import { randomBytes } from "node:crypto";
 
 import fc from "fast-check";
-import { describe, expect, test } from "vitest";
+import { describe, expect, test, vi } from "vitest";
 import which from "which";
 
 import { CHUNK_BYTES, fileFromBytes } from "@/libs/files/file";
 import { openZip, zipOf } from "@/libs/zip";
+import { FileRanges } from "@/libs/zip/FileRanges";
 import { inPieces } from "@/libs/zip/pieces";
 
 import { besideZip, zipBytes } from "../support/zips";
@@ -105,4 +106,23 @@ describe("reading", () => {
   ])("refuses with %s (%#)", async (reason, make) => {
     await expect(contents(await make(), 1000)).rejects.toMatchObject({ reason });
   });
+});
+
+test("many small entries are read with few file reads", async () => {
+  const texts = Array.from({ length: 200 }, (_, index) => `note ${index}`);
+  const file = fileFromBytes(await zipBytes(Object.fromEntries(texts.map((text) => [`${text}.txt`, text]))));
+  const read = vi.spyOn(file, "read");
+  const entries = await openZip(file);
+  const actual = await Promise.all(entries.map(async (entry) => String(Buffer.from(await entry.bytes(Infinity)))));
+  expect(actual).toEqual(texts);
+  expect(read.mock.calls.length).toBeLessThan(5);
+});
+
+test("a cached range equals the same range of the file", async () => {
+  const reader = new FileRanges(fileFromBytes(large));
+  await fc.assert(
+    fc.asyncProperty(fc.nat(large.length), fc.nat(200_000), async (start, length) => {
+      expect(large.subarray(start, start + length).equals(await reader.readUint8Array(start, length))).toBe(true);
+    })
+  );
 });

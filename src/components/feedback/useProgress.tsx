@@ -13,7 +13,8 @@ interface Job {
   dialog: ReactElement | null;
 }
 
-const percentOf = (progress?: Progress): string => `${progress?.step} ${progress?.done?.toFixed(2)}`;
+/** Each update re-renders the screen and animates the bar, on the thread that does the work. */
+const UPDATE_INTERVAL_MS = 500;
 
 /** Long work behind a dialog that opens at its first report. The screen stays awake, as a phone that sleeps stops the app. */
 export function useProgress(title: string): Job {
@@ -24,6 +25,7 @@ export function useProgress(title: string): Job {
   function run<Result>(work: (report: Report) => Promise<Result>): Promise<Result | undefined> {
     let cancelled = false;
     let latest: Progress | undefined;
+    let updatedAt = 0;
     const awake = activateKeepAwakeAsync(title);
     awake.catch(noop);
     return new Promise<Result | undefined>((resolve, reject) => {
@@ -33,7 +35,10 @@ export function useProgress(title: string): Job {
       };
       work((next) => {
         if (cancelled) throw new Error("Cancelled");
-        if (percentOf(next) !== percentOf(latest)) setProgress((latest = next));
+        if (next.step === latest?.step && performance.now() - updatedAt < UPDATE_INTERVAL_MS) return;
+        latest = next;
+        updatedAt = performance.now();
+        setProgress(next);
       }).then(resolve, reject);
     }).finally(() => {
       setProgress(undefined);
