@@ -2,6 +2,7 @@ import { LIMITS } from "@/domain/limits";
 import { checkedName, withSuffix } from "@/domain/names";
 import { draftOf, type Board } from "@/domain/records";
 import type { Transaction } from "@/libs/database";
+import { addBoard } from "@/libs/database/boards";
 import { copiesOf } from "@/libs/database/copies";
 import { readLockedNoteIdsOnBoard } from "@/libs/database/faces";
 import { t } from "@/libs/i18n";
@@ -11,14 +12,6 @@ import { passLockGateFor } from "../lock/gate";
 import { loadCurrentBoard, openBoard } from "../openBoard/load";
 import type { AppThunk } from "../root";
 import { selectBoards } from "./selectors";
-
-/** Adds a board at the end of the list. */
-export async function addBoard(tx: Transaction, name: string, id = tx.newId()): Promise<Board> {
-  const order = Math.max(0, ...(await tx.all("boards")).map((board) => board.order)) + 1;
-  const board = { id, name, order, createdAt: tx.now, updatedAt: tx.now, deletedAt: null };
-  await tx.save("boards", [board]);
-  return board;
-}
 
 /** Puts a board at `index` among `others`. The others are written only when there is no room left between two. */
 function placeBoard(tx: Transaction, id: string, others: readonly Board[], index: number): Promise<void> {

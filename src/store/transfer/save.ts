@@ -12,10 +12,10 @@ import type { ImportedBoard, ImportedNote } from "@/domain/transfer/imported";
 import { inColumns } from "@/domain/transfer/layout";
 import { begin, type Report } from "@/libs/async/progress";
 import { BATCH, type Transaction } from "@/libs/database";
+import { addBoard } from "@/libs/database/boards";
 import { readCardBoxes } from "@/libs/database/cardBoxes";
 import { tagNotes } from "@/libs/database/tags";
 
-import { addBoard } from "../boards/actions";
 import { attachmentIdOf, type Plan } from "./plan";
 
 interface Saving {
