@@ -12,6 +12,7 @@ import { NoticeBar } from "@/components/feedback/NoticeBar";
 import { LockHost } from "@/components/lock/LockHost";
 import { EditorHost } from "@/components/note/EditorHost";
 import { ShareHost } from "@/components/share/ShareHost";
+import { TopLayer } from "@/components/ui/TopLayer";
 import { useIsWide } from "@/hooks/useIsWide";
 import { AppProvider } from "@/providers/AppProvider";
 import { ThemeProvider } from "@/providers/ThemeProvider";
@@ -45,23 +46,24 @@ export default function RootLayout(): ReactElement {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <AppProvider>
-          <Stack screenOptions={{ headerShown: false }}>
-            <Stack.Screen name="index" />
-            {RAIL_ROUTES.map((name) => (
-              <Stack.Screen key={name} name={name} options={{ animation: "fade" }} />
-            ))}
-            {WIDE_RAIL_ROUTES.map((name) => (
-              <Stack.Screen key={name} name={name} options={{ animation: isWide ? "fade" : "default" }} />
-            ))}
-            <Stack.Screen name="note/[id]" options={NOTE_ROUTE} />
-          </Stack>
-          <EditorHost />
-          <ShareHost />
-          <NoticeBar />
-          <AccountSwitch />
-          <Reminders />
-          <LockHost />
-          <NewNoteShortcut />
+          <TopLayer overlay={<Reminders />}>
+            <Stack screenOptions={{ headerShown: false }}>
+              <Stack.Screen name="index" />
+              {RAIL_ROUTES.map((name) => (
+                <Stack.Screen key={name} name={name} options={{ animation: "fade" }} />
+              ))}
+              {WIDE_RAIL_ROUTES.map((name) => (
+                <Stack.Screen key={name} name={name} options={{ animation: isWide ? "fade" : "default" }} />
+              ))}
+              <Stack.Screen name="note/[id]" options={NOTE_ROUTE} />
+            </Stack>
+            <EditorHost />
+            <ShareHost />
+            <NoticeBar />
+            <AccountSwitch />
+            <LockHost />
+            <NewNoteShortcut />
+          </TopLayer>
         </AppProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>

@@ -164,6 +164,15 @@ test("an alarm rings without interrupting typing, snoozes, and opens its note", 
   await expect(field(page, "Title")).toHaveValue("Dentist");
 });
 
+test("a ringing alarm can be answered above an open sheet", async ({ page, launch }) => {
+  await launch({ boards, notes, alarms: [anAlarm("n", { start: "2027-01-07T13:00" })] }, { path: "/boards" });
+  await button(page, "More for Home").click();
+  await page.clock.fastForward("01:00:00");
+  await button(page.getByRole("alert"), "Done").click();
+  await expect(page.getByRole("alert")).toBeHidden();
+  await expect(page.getByRole("dialog")).toBeVisible();
+});
+
 test("an alarm that came while the app was closed opens its note that day, and older ones are listed as missed", async ({
   page,
   launch,

@@ -110,6 +110,7 @@ test("Places lists reminders by distance with their state, and a locked note by 
   await button(sheet, "Work").click();
   await expect(sheet.getByRole("slider", { name: "Radius" })).toHaveValue("500");
   await moveTo(context, MARKET);
+  await button(page.getByRole("alert"), "Done").click();
   await expect(sheet.getByText("You, 900 m away")).toBeVisible();
   await button(sheet, "Here").click();
   await expect(field(sheet, "Coordinates or link")).toHaveValue("52.52, 13.405");
