@@ -4,6 +4,7 @@ import { beforeEach, describe, expect, test } from "vitest";
 
 import { recogniseOwner } from "@/libs/biometrics";
 import { duplicateBoard } from "@/store/boards/actions";
+import { menuSet, selectMenu } from "@/store/canvas/slice";
 import { setLocked } from "@/store/lock/actions";
 import { watchLock } from "@/store/lock/gate";
 import {
@@ -133,4 +134,14 @@ test.each([
   await app.dispatch(setLocked(["n"], true));
   await answering(app, duplicateBoard("home"), "gate", passed);
   expect(await app.read((reader) => reader.all("boards"))).toHaveLength(boardCount);
+});
+
+test("a locked note's Tags sheet closes when the app goes to the background", async () => {
+  const app = await start("4821");
+  const unsubscribe = app.dispatch(watchLock);
+  app.dispatch(menuSet({ kind: "tags", ids: ["n"], hasLockedNote: true }));
+  setAppState("background");
+  setAppState("active");
+  unsubscribe();
+  expect(selectMenu(app.state())).toBeNull();
 });

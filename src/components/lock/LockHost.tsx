@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from "react";
 
 import { useAppSelector } from "@/hooks/store";
 import { hideFromAppSwitcher } from "@/libs/privacy";
+import { selectShowsLockedTags } from "@/store/canvas/slice";
 import { selectLockPrompt, selectShowsLockedNote } from "@/store/lock/slice";
 
 import { LockGate } from "./LockGate";
@@ -10,7 +11,7 @@ import { PasscodeSetup } from "./PasscodeSetup";
 /** Shows the prompt that an action is waiting for, and keeps an open locked note out of the app switcher. */
 export function LockHost(): ReactElement | null {
   const prompt = useAppSelector(selectLockPrompt);
-  const exposed = useAppSelector(selectShowsLockedNote);
+  const exposed = useAppSelector((state) => selectShowsLockedNote(state) || selectShowsLockedTags(state));
 
   useEffect(() => {
     if (!exposed) return;

@@ -4,12 +4,14 @@ import type { Placement } from "@/domain/canvas/arrange";
 import type { BoardPoint } from "@/domain/canvas/geometry";
 
 import { listViewSet } from "../device/slice";
+import { lockedAgain } from "../lock/slice";
 import { boardLoaded } from "../openBoard/slice";
 import { rootReducer } from "../root";
 
 /** What is open over the canvas. `at` is the spot that was pressed, where one was. */
 export type CanvasMenu =
-  | { kind: "items" | "colour" | "tags" | "duplicate" | "move"; ids: readonly string[] }
+  | { kind: "items" | "colour" | "duplicate" | "move"; ids: readonly string[] }
+  | { kind: "tags"; ids: readonly string[]; hasLockedNote: boolean }
   | { kind: "frameName" | "connector" | "connectorLabel"; id: string }
   | { kind: "board" | "newFrame"; at?: BoardPoint }
   | { kind: "shortcuts" };
@@ -45,12 +47,17 @@ const slice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addMatcher(isAnyOf(boardLoaded, listViewSet), ({ landing }) => ({ ...initialState, landing })),
+    builder
+      .addCase(lockedAgain, (state) => {
+        if (state.menu?.kind === "tags" && state.menu.hasLockedNote) state.menu = null;
+      })
+      .addMatcher(isAnyOf(boardLoaded, listViewSet), ({ landing }) => ({ ...initialState, landing })),
   selectors: {
     selectSelection: (state) => state.selection,
     selectConnectingFrom: (state) => state.connectingFrom,
     selectMenu: (state) => state.menu,
     selectIsChoosing: (state) => state.selection !== null || state.connectingFrom !== null,
+    selectShowsLockedTags: ({ menu }) => menu?.kind === "tags" && menu.hasLockedNote,
     selectLanding: (state) => state.landing,
   },
 });
@@ -60,7 +67,7 @@ declare module "../root" {
 }
 
 export const { selectionSet, connectingStarted, menuSet, landingStarted, landed } = slice.actions;
-export const { selectSelection, selectConnectingFrom, selectMenu, selectIsChoosing, selectLanding } =
+export const { selectSelection, selectConnectingFrom, selectMenu, selectIsChoosing, selectShowsLockedTags, selectLanding } =
   slice.injectInto(rootReducer).selectors;
 
 /** The items drawn with a ring. */

@@ -90,7 +90,9 @@ export function useItemActions(ids: readonly string[] | null): {
       action(
         t("common.sections.tags"),
         TagIcon,
-        async () => (await act(passLockGateFor(lockedIds))) && dispatch(menuSet({ kind: "tags", ids: noteIds }))
+        async () =>
+          (await act(passLockGateFor(lockedIds))) &&
+          dispatch(menuSet({ kind: "tags", ids: noteIds, hasLockedNote: lockedIds.length > 0 }))
       ),
     duplicate: any && action(t("canvas.duplicateTo"), Square2StackIcon, open({ kind: "duplicate", ids: all })),
     move: any && hasOtherBoards && action(t("canvas.moveTo"), ArrowRightCircleIcon, open({ kind: "move", ids: all })),
