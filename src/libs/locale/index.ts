@@ -1,9 +1,10 @@
 import { getCalendars, getLocales } from "expo-localization";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { memoize } from "es-toolkit/function";
 
 import { MB } from "@/domain/limits";
 
-import { t } from "../i18n";
+import { i18n, t } from "../i18n";
 
 export const deviceLocale = (): string => getLocales()[0].languageTag;
 
@@ -56,8 +57,15 @@ export function formatDay(date: Date | number, now: number): string {
 export const formatMoment = (date: Date | number, now: number): string =>
   t("common.dayAndTime", { day: formatDay(date, now), time: formatTime(date) });
 
-export const formatNumber = (value: number, options?: Intl.NumberFormatOptions): string =>
-  value.toLocaleString(deviceLocale(), options);
+const getNumberFormat = memoize((options: Intl.NumberFormatOptions) => new Intl.NumberFormat(deviceLocale(), options), {
+  getCacheKey: (options) => JSON.stringify(options),
+});
+
+export const formatNumber = (value: number, options: Intl.NumberFormatOptions = {}): string =>
+  getNumberFormat(options).format(value);
+
+// i18next would format `{{count, number}}` for the language of the messages, and not for the device's locale.
+i18n.services.formatter?.add("number", (value: number) => formatNumber(value));
 
 /** A size in MB. Anything at all shows as at least 0.1. */
 export function formatMegabytes(bytes: number): string {

@@ -1,3 +1,4 @@
+import { sampleLibrary } from "../../../dev/sampleLibrary";
 import { aBoard, anAlarm, anAttachment, aNote } from "../../support/library";
 import { button, expect, test } from "../support/app";
 
@@ -9,8 +10,8 @@ const LIBRARY = {
 };
 
 const EXPECTED_FORMATS = {
-  "en-US": { date: "Wednesday, February 10", time: /2:30\sPM/, weekdays: /^SMTWTFS/, size: "0.5 MB" },
-  "de-DE": { date: "Mittwoch, 10. Februar", time: /14:30/, weekdays: /^MDMDFSS/, size: "0,5 MB" },
+  "en-US": { date: "Wednesday, February 10", time: /2:30\sPM/, weekdays: /^SMTWTFS/, size: "0.5 MB", count: "1,200" },
+  "de-DE": { date: "Mittwoch, 10. Februar", time: /14:30/, weekdays: /^MDMDFSS/, size: "0,5 MB", count: "1.200" },
 };
 
 for (const [locale, expected] of Object.entries(EXPECTED_FORMATS)) {
@@ -25,7 +26,12 @@ for (const [locale, expected] of Object.entries(EXPECTED_FORMATS)) {
       await expect(page.getByRole("radiogroup")).toHaveText(expected.weekdays);
     });
 
-    test("numbers follow the device's locale", async ({ page, launch }) => {
+    test("counts follow the device's locale", async ({ page, launch }) => {
+      await launch(sampleLibrary({ notes: 1200 }), { path: "/boards" });
+      await expect(button(page, /^Board 1,/)).toContainText(`${expected.count} notes`);
+    });
+
+    test("decimals follow the device's locale", async ({ page, launch }) => {
       await launch(LIBRARY, { path: "/boards" });
       await expect(button(page, /^Home, 1 note/)).toContainText(expected.size);
     });
