@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from "react";
 import { ArrowPathIcon, FingerPrintIcon, KeyIcon, TrashIcon } from "react-native-heroicons/outline";
-import { ActivityIndicator } from "react-native-paper";
 
 import type { PasskeySummary } from "@/domain/account/contract";
 import { useAppDispatch } from "@/hooks/store";
@@ -18,8 +17,9 @@ import { Group } from "../ui/Group";
 import { IconButton } from "../ui/IconButton";
 import { Row } from "../ui/Row";
 import { useLoaded } from "./useLoaded";
+import { Spinner } from "../ui/Spinner";
 
-const SPINNER = <ActivityIndicator aria-hidden size={18} />;
+const SPINNER = <Spinner aria-hidden />;
 
 export function Passkeys(): ReactElement {
   const dispatch = useAppDispatch();

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { ActivityIndicator } from "react-native-paper";
 
 import { ON_NOTE } from "@/constants/noteColors";
 import { useAppSelector } from "@/hooks/store";
@@ -8,6 +7,7 @@ import { useNoteParts } from "@/hooks/useNoteParts";
 import { t } from "@/libs/i18n";
 import { selectAttaching } from "@/store/attachments/slice";
 
+import { Spinner } from "../ui/Spinner";
 import { Text } from "../ui/Text";
 import { AttachmentList } from "./AttachmentList";
 import { panelStyles } from "./AttachmentPanel";
@@ -22,7 +22,7 @@ export function NoteAttachments({ noteId }: { noteId: string }): ReactElement | 
     <AttachmentList attachments={attachments} editable>
       {name !== undefined && (
         <View aria-live="polite" style={[panelStyles.panel, panelStyles.line]}>
-          <ActivityIndicator aria-hidden size={20} color={ON_NOTE.ink} style={panelStyles.lead} />
+          <Spinner aria-hidden color={ON_NOTE.ink} style={panelStyles.lead} />
           <Text variant="small" tone="ink" numberOfLines={1} style={panelStyles.main}>
             {t("media.adding", { name })}
           </Text>

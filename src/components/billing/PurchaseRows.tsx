@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { HeartIcon, ReceiptRefundIcon } from "react-native-heroicons/outline";
-import { ActivityIndicator } from "react-native-paper";
 
 import { useAction, useAppSelector, useServices } from "@/hooks/store";
 import { useSubmit } from "@/hooks/useSubmit";
@@ -11,6 +10,7 @@ import { restorePurchase } from "@/store/billing/actions";
 import { selectPurchaseWaiting } from "@/store/billing/slice";
 
 import { Row } from "../ui/Row";
+import { Spinner } from "../ui/Spinner";
 
 const openUpgrade = (): void => router.push("/settings/upgrade");
 
@@ -34,7 +34,7 @@ export function RestorePurchaseRow(): ReactElement {
       label={t("billing.restore")}
       aria-busy={busy}
       chevron={!busy}
-      trailing={busy && <ActivityIndicator aria-hidden size={18} />}
+      trailing={busy && <Spinner aria-hidden />}
       onPress={billing && account && !adFree ? submit : openUpgrade}
     />
   );

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { ActivityIndicator } from "react-native-paper";
 
 import { RADIUS, SPACE } from "@/constants/theme";
 import { usePalette } from "@/hooks/usePalette";
 
 import { Icon, type Glyph } from "./icons";
+import { Spinner } from "./Spinner";
 import { Text } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
 
@@ -35,7 +35,7 @@ export function Button({ label, kind = "accent", icon, busy = false, onPress, st
       onPress={busy ? undefined : onPress}
       style={[styles.button, { backgroundColor }, style]}
     >
-      {busy ? <ActivityIndicator aria-hidden size={18} color={color} /> : icon && <Icon glyph={icon} size={20} color={color} />}
+      {busy ? <Spinner aria-hidden color={color} /> : icon && <Icon glyph={icon} size={20} color={color} />}
       <Text variant="strong" style={[styles.label, { color }]}>
         {label}
       </Text>

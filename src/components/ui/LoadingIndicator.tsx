@@ -1,9 +1,10 @@
 import { useEffect, useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { ActivityIndicator } from "react-native-paper";
 
 import { SPACE } from "@/constants/theme";
 import { t } from "@/libs/i18n";
+
+import { Spinner } from "./Spinner";
 
 const DELAY_MS = 600;
 
@@ -16,7 +17,7 @@ export function LoadingIndicator(): ReactElement | null {
     return () => clearTimeout(timer);
   }, []);
 
-  return isVisible ? <ActivityIndicator aria-label={t("common.loading")} style={styles.indicator} /> : null;
+  return isVisible ? <Spinner aria-label={t("common.loading")} style={styles.indicator} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -9,6 +9,5 @@ export type { Connector, Frame } from "./types/frame";
 export type { LinkCard } from "./types/linkCard";
 export type { Note } from "./types/note";
 export type { LocationReminder, SavedPlace } from "./types/place";
-export type { Setting } from "./types/setting";
 export type { NoteTag, Tag } from "./types/tag";
 export type { NoteVersion } from "./types/version";

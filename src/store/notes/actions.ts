@@ -1,4 +1,3 @@
-import type { NoteColor } from "@/constants/noteColors";
 import type { BoardPoint } from "@/domain/canvas/geometry";
 import { bareBundle } from "@/domain/notes/bundle";
 import { faceOf } from "@/domain/notes/face";
@@ -39,9 +38,6 @@ export const createNote =
 
 export const setPinned = (ids: readonly string[], pinned: boolean): AppThunk =>
   commit((tx) => tx.update("notes", ids, { pinned }));
-
-export const setColor = (ids: readonly string[], color: NoteColor): AppThunk =>
-  commit((tx) => tx.update("notes", ids, { bgType: "color", bgValue: color }));
 
 export const toggleTask = (noteId: string, index: number): AppThunk =>
   commit((tx) =>
