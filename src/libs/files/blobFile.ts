@@ -6,6 +6,7 @@ export const fileFromBlob = (blob: Blob, name: string): LocalFile => ({
   size: blob.size,
   source: blob,
   read: async (start, end) => new Uint8Array(await blob.slice(start, end).arrayBuffer()),
+  freeBytes: (bytes) => void bytes.buffer.transfer(0),
 });
 
 /** A browser would guess the type of a Blob that has none, and might take it for a page. */

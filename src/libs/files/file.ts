@@ -10,6 +10,8 @@ export interface LocalFile {
   readonly source?: Blob | string;
   /** Gives fewer bytes than were asked for only at the end of the file. */
   read(start: number, end: number): Promise<Bytes>;
+  /** Frees a result of `read` without waiting for the garbage collector. `bytes` is unusable afterwards. */
+  freeBytes?(bytes: Bytes): void;
 }
 
 /** Supplies a file's content, piece by piece. If it rejects, nothing is left of the file. */
@@ -26,8 +28,13 @@ export interface Folder {
 
 export const CHUNK_BYTES = 2 ** 20;
 
+/** `take` must not retain `bytes` after it resolves. */
 export async function eachChunk(file: LocalFile, take: (bytes: Bytes) => Promise<unknown>): Promise<void> {
-  for (let start = 0; start < file.size; start += CHUNK_BYTES) await take(await file.read(start, start + CHUNK_BYTES));
+  for (let start = 0; start < file.size; start += CHUNK_BYTES) {
+    const bytes = await file.read(start, start + CHUNK_BYTES);
+    await take(bytes);
+    file.freeBytes?.(bytes);
+  }
 }
 
 export const readWhole = (file: LocalFile): Promise<Bytes> => file.read(0, file.size);
