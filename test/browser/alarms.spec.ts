@@ -165,8 +165,10 @@ test("an alarm rings without interrupting typing, snoozes, and opens its note", 
 });
 
 test("a ringing alarm can be answered above an open sheet", async ({ page, launch }) => {
-  await launch({ boards, notes, alarms: [anAlarm("n", { start: "2027-01-07T13:00" })] }, { path: "/boards" });
-  await button(page, "More for Home").click();
+  await launch({ boards, notes, alarms: [anAlarm("n", { start: "2027-01-07T13:00" })] }, { path: "/settings/reminders" });
+  await expect(page.getByText("1 notification pending")).toBeVisible();
+  await button(page, "Back").click();
+  await button(page, "Canvas tools").click();
   await page.clock.fastForward("01:00:00");
   await button(page.getByRole("alert"), "Done").click();
   await expect(page.getByRole("alert")).toBeHidden();
