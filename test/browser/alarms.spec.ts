@@ -1,8 +1,8 @@
-import AxeBuilder from "@axe-core/playwright";
 import { readFileSync } from "node:fs";
 
 import { aBoard, anAlarm, aNote } from "../support/library";
 import { button, expect, field, test } from "./support/app";
+import { findSeriousViolations } from "./support/axe";
 import { leaveApp } from "./support/storage";
 import { centreOf, fingers } from "./support/touch";
 
@@ -19,8 +19,7 @@ async function openUpcoming(page) {
 }
 
 async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).exclude("iframe").analyze();
-  expect(violations.filter(({ impact }) => impact === "serious" || impact === "critical")).toEqual([]);
+  expect(await findSeriousViolations(page)).toEqual([]);
 }
 
 /** Headless Chromium denies notifications whatever it was granted. */

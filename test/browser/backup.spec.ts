@@ -1,8 +1,7 @@
-import AxeBuilder from "@axe-core/playwright";
-
 import { aBoard, anAttachment, aNote } from "../support/library";
 import { unzipBytes } from "../support/zips";
 import { button, expect, field, test } from "./support/app";
+import { findSeriousViolations } from "./support/axe";
 import {
   exportBackup,
   exportEncryptedBackup,
@@ -22,10 +21,6 @@ const notes = [aNote({ id: "a", title: "Boiler", text: "due in May" }), aNote({ 
 const lockedNote = aNote({ title: "Safe", text: "zanzibar", locked: true });
 
 const getCounts = (page) => page.getByRole("listitem");
-const findSeriousViolations = async (page) =>
-  (await new AxeBuilder({ page }).exclude("iframe").analyze()).violations.filter(({ impact }) =>
-    /serious|critical/.test(impact)
-  );
 
 test("acceptance: signed out, after a backup and the deletion of all boards, Replace brings back boards, notes and media", async ({
   page,

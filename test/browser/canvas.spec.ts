@@ -1,8 +1,7 @@
-import AxeBuilder from "@axe-core/playwright";
-
 import { aConnector, aFrame, checklist } from "../support/canvas";
 import { aBoard, aNote } from "../support/library";
 import { button, expect, field, test } from "./support/app";
+import { findSeriousViolations } from "./support/axe";
 import { canvas, card, cornerOf, dragFinger, expectCorner, holdOn, lookingAt, zoomReadout } from "./support/canvas";
 import { readStored } from "./support/storage";
 import { centreOf } from "./support/touch";
@@ -183,16 +182,12 @@ test("the list holds the notes that are out of view, and neither view fails a sc
   const far = aNote({ title: "Far away", x: 9000, y: 9000, pinned: true });
   const connectors = [aConnector("flights", "hotel", { label: "then" })];
   await launch({ boards, notes: [...notes, far], frames: [aFrame({ x: 30, y: 180 })], connectors }, lookingAt());
-  const faults = async () =>
-    (await new AxeBuilder({ page }).exclude("iframe").analyze()).violations.filter(({ impact }) =>
-      /serious|critical/.test(impact)
-    );
   await expect(card(page, "Flights")).toBeVisible();
-  expect(await faults()).toEqual([]);
+  expect(await findSeriousViolations(page)).toEqual([]);
 
   await button(page, "List view").click();
   await expect(page.getByRole("button", { name: /^More for/ })).toHaveCount(4);
-  expect(await faults()).toEqual([]);
+  expect(await findSeriousViolations(page)).toEqual([]);
   await button(page, "Far away, Pinned").click();
   await expect(field(page, "Title")).toHaveValue("Far away");
   await button(page, "Back").click();

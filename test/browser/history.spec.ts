@@ -1,7 +1,6 @@
-import { AxeBuilder } from "@axe-core/playwright";
-
 import { aBoard, aNote } from "../support/library";
 import { button, expect, test } from "./support/app";
+import { findSeriousViolations } from "./support/axe";
 import { noteText, openCard } from "./support/editor";
 
 const versions = (page) => page.getByRole("button", { name: /\d:\d\d:\d\d/ });
@@ -25,8 +24,7 @@ test("acceptance: a note edited three times is restored to its first version, wh
 
   await versions(page).filter({ hasText: "first" }).click();
   await expect(page.getByRole("article", { name: "Version preview" })).toHaveText("Planfirst");
-  const { violations } = await new AxeBuilder({ page }).exclude("iframe").analyze();
-  expect(violations.filter(({ impact }) => impact === "serious" || impact === "critical")).toEqual([]);
+  expect(await findSeriousViolations(page)).toEqual([]);
   await button(page, "Restore this version").click();
 
   await expect(versions(page)).toHaveCount(4);

@@ -1,17 +1,12 @@
-import AxeBuilder from "@axe-core/playwright";
-
 import { aBoard, aNote } from "../support/library";
 import { aPlace, MARKET, northOfMarket } from "../support/places";
 import { button, expect, field, test } from "./support/app";
+import { findSeriousViolations } from "./support/axe";
 import { insert } from "./support/editor";
 import { readStored } from "./support/storage";
 
 const LIBRARY = { boards: [aBoard()], notes: [aNote({ id: "milk", title: "Oat milk", text: "Two cartons" })] };
 const moveTo = (context, { lat, lng }) => context.setGeolocation({ latitude: lat, longitude: lng, accuracy: 10 });
-const seriousFaults = async (page) =>
-  (await new AxeBuilder({ page }).exclude("iframe").analyze()).violations.filter(({ impact }) =>
-    /serious|critical/.test(impact)
-  );
 
 async function openSheet(page) {
   await insert(page, "Location reminder");
@@ -28,7 +23,7 @@ test("a reminder rings once on walking into its circle, and opens its note", asy
   await sheet.getByRole("slider", { name: "Radius" }).press("ArrowLeft");
   await expect(sheet.getByRole("img", { name: /circle of 150 m/ })).toBeVisible();
   await expect(sheet.getByText("You, 440 m away")).toBeVisible();
-  expect(await seriousFaults(page)).toEqual([]);
+  expect(await findSeriousViolations(page)).toEqual([]);
   await button(sheet, "Save").click();
   await expect(button(page, "At Market")).toBeVisible();
 
@@ -103,7 +98,7 @@ test("Places lists reminders by distance with their state, and a locked note by 
   const rows = page.getByRole("button", { name: /^(Oat milk|Keys|Gift)/ });
   await expect(rows).toHaveText(["Oat milkAt Market440 m awayWatching", "KeysLeaving Home2.6 km awayOff", "GiftLocked"]);
   expect(await page.content()).not.toContain("Jeweller");
-  expect(await seriousFaults(page)).toEqual([]);
+  expect(await findSeriousViolations(page)).toEqual([]);
 
   await rows.first().click();
   const sheet = await openSheet(page);

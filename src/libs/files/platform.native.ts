@@ -3,19 +3,16 @@ import { shareAsync } from "expo-sharing";
 
 import { extensionOf } from "@/domain/attachments/fileName";
 
-import { eachChunk, type LocalFile } from "./file";
+import type { LocalFile } from "./file";
 import { wrapWithTemporaryCopy } from "./externalFile";
 import { fileFromUri } from "./phoneFile";
-import { removeTemporaryFile, createUniqueName, writeTemporaryFile } from "./temporary";
+import { copyToTemporaryFile, createUniqueName, removeTemporaryFile } from "./temporary";
 import type { FileAddress, PickedAsset } from "./types";
 
 export function fileFromAsset({ uri, name, mimeType }: PickedAsset): LocalFile {
   const picked = fileFromUri(uri, { name, mime: mimeType });
   return uri.startsWith(Paths.cache.uri) ? picked : wrapWithTemporaryCopy(picked);
 }
-
-const copyToTemporaryFile = (file: LocalFile, name: string): Promise<LocalFile> =>
-  writeTemporaryFile(name, file.mime, (write) => eachChunk(file, write));
 
 /** The audio player infers the format from the extension, so a file that is stored without one is copied. */
 export async function addressOf(file: LocalFile): Promise<FileAddress> {

@@ -1,7 +1,7 @@
 import { safeFileName } from "@/domain/attachments/fileName";
 
 import { throwFileFault } from "./faults";
-import type { Fill, LocalFile } from "./file";
+import { eachChunk, type Fill, type LocalFile } from "./file";
 import { openFolder } from "./folder";
 
 const folder = openFolder("cache", "temporary");
@@ -17,6 +17,9 @@ export async function writeTemporaryFile(name: string, mime: string, fill: Fill)
   inUse.add(safeName);
   return { ...(await folder.write(safeName, fill).catch(throwFileFault)), mime };
 }
+
+export const copyToTemporaryFile = (file: LocalFile, name: string): Promise<LocalFile> =>
+  writeTemporaryFile(name, file.mime, (write) => eachChunk(file, write));
 
 export function removeTemporaryFile({ name }: LocalFile): Promise<void> {
   inUse.delete(name);
