@@ -5,6 +5,7 @@ import path from "node:path";
 import { buildDevWeb, buildFunctions, buildPhones, buildWeb } from "./lib/bundles.mjs";
 import { startEmulators } from "./lib/emulators.mjs";
 import { attempt, ROOT } from "./lib/shell.mjs";
+import { listPlaywrightFailures, listVitestFailures } from "./lib/testFailures.mjs";
 import { findChromium, MissingTool } from "./lib/tools.mjs";
 
 // The tests describe a build with no Firebase project, whatever a developer's .env says.
@@ -15,10 +16,12 @@ const REPORT = path.join(ROOT, ".build/test-report.json");
 const vitest = {
   args: (suite) => ["vitest", "run", `--project=${suite}`, "--reporter=default", "--reporter=json", `--outputFile=${REPORT}`],
   count: (report) => ({ passed: report.numPassedTests, failed: report.numFailedTests, skipped: report.numPendingTests }),
+  listFailures: listVitestFailures,
 };
 const playwright = {
   args: (suite) => ["playwright", "test", `--project=${suite}`, "--reporter=list,json"],
   count: ({ stats }) => ({ passed: stats.expected, failed: stats.unexpected, skipped: stats.skipped }),
+  listFailures: listPlaywrightFailures,
 };
 
 let stopEmulators;
@@ -44,7 +47,9 @@ for (const name of chosen ? [chosen] : Object.keys(SUITES)) {
     for (const prepare of needs) await prepare();
     rmSync(REPORT, { force: true });
     const code = await attempt("npx", [...runner.args(name), ...runnerArgs], { env: { PLAYWRIGHT_JSON_OUTPUT_FILE: REPORT } });
-    const counts = existsSync(REPORT) ? runner.count(JSON.parse(readFileSync(REPORT, "utf8"))) : {};
+    const report = existsSync(REPORT) ? JSON.parse(readFileSync(REPORT, "utf8")) : null;
+    const counts = report ? runner.count(report) : {};
+    if (report) remarks.push(...runner.listFailures(report));
     for (const outcome of Object.keys(total)) total[outcome] += counts[outcome] ?? 0;
     if (code !== 0 && !counts.failed) throw new Error(`its runner exited with ${code}`);
   } catch (error) {
