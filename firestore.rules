@@ -20,16 +20,17 @@ service cloud.firestore {
         ];
       }
 
-      // Reading a field that is missing refuses the request, so each of these is also required.
+      // Reading a field that is missing refuses the request, so each field but boardTrashStamp is required.
       function isRecord(sent) {
-        return sent.keys().hasOnly(['rev', 'syncedAt', 'stamps', 'seen', 'parentId', 'data', 'blobs'])
+        return sent.keys().hasOnly(['rev', 'syncedAt', 'stamps', 'seen', 'parentId', 'data', 'blobs', 'boardTrashStamp'])
           && sent.rev is int
           && sent.syncedAt == request.time
           && sent.stamps is map && sent.stamps.size() > 0 && sent.stamps.size() <= 32
           && sent.seen is list && sent.seen.size() <= 32
           && (sent.parentId == null || (sent.parentId is string && sent.parentId.size() <= 200))
           && (sent.data == null || (sent.data is string && sent.data.size() <= 300000))
-          && (sent.blobs == null || (sent.blobs is map && sent.blobs.size() <= 32));
+          && (sent.blobs == null || (sent.blobs is map && sent.blobs.size() <= 32))
+          && sent.get('boardTrashStamp', '') is string && sent.get('boardTrashStamp', '').size() <= 64;
       }
 
       function isListing(sent) {

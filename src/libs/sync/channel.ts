@@ -12,6 +12,7 @@ export interface Ends {
 
 /** What every step of sync works through. Once it is closed, a reply that comes late can no longer touch the library. */
 export interface Channel extends Pick<Ends, "media" | "remote"> {
+  readonly deviceId: string;
   readonly closed: boolean;
   read<Result>(work: (reader: Reader) => Promise<Result>): Promise<Result>;
   write<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result>;
@@ -31,6 +32,7 @@ export function openChannel({ uid, library, media, remote }: Ends): Channel {
   return {
     media,
     remote,
+    deviceId: library.deviceId,
     get closed() {
       return closed;
     },

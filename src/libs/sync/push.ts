@@ -16,10 +16,19 @@ const READ_BACK = 32;
 
 async function write(channel: Channel, batch: readonly Queued[]): Promise<OutgoingDocument[]> {
   const documents: OutgoingDocument[] = [];
-  for (const { type, id, rev, seen, entry } of batch) {
+  for (const { type, id, rev, seen, entry, boardTrashStamp } of batch) {
     const { stamps, value } = entry;
     const parentId = parentIdOf(type, value);
-    documents.push({ type, id, rev: rev + 1, stamps, seen: withSeen(seen, stamps), parentId, ...(await pack(channel, value)) });
+    documents.push({
+      type,
+      id,
+      rev: rev + 1,
+      stamps,
+      seen: withSeen(seen, stamps),
+      parentId,
+      ...(await pack(channel, value)),
+      ...(boardTrashStamp && { boardTrashStamp }),
+    });
   }
   await channel.remote.write(documents);
   return documents;

@@ -1,6 +1,6 @@
 import { takeWhile } from "es-toolkit/array";
 
-import { keyOf, RECORD_TYPES, type Entry, type RecordKey } from "@/domain/records";
+import { keyOf, RECORD_TYPES, type Entry, type RecordKey, type Stamp } from "@/domain/records";
 
 import { runOver, selectJson, type Reader, type Transaction } from "../database";
 import type { OutgoingDocument } from "./remote";
@@ -15,10 +15,16 @@ const BATCHES_AT_ONCE = 4;
  */
 const STAGES = [...RECORD_TYPES, "boards"];
 
+/** A subquery for the last synced `trash` stamp of the board `b.parent_id`, if that board is a tombstone locally. */
+const ERASED_BOARD_TRASH_STAMP = `
+  SELECT board_base.stamps ->> 'trash' FROM sync_bases board_base CROSS JOIN records board USING (type, id)
+  WHERE board_base.type = 'boards' AND board_base.id = b.parent_id AND board.data IS NULL`;
+
 interface Row extends RecordKey, Pick<OutgoingDocument, "rev" | "seen" | "blobs"> {
   seq: number;
   stage: number;
   bytes: number;
+  boardTrashStamp: Stamp | null;
 }
 
 /** A waiting record, with what is known of the server's copy of it. */
@@ -43,7 +49,8 @@ export async function readBatches(reader: Reader, parked: ReadonlySet<number>): 
   const rows = await selectJson<Row>(
     reader,
     `SELECT json_object('seq', o.seq, 'stage', s.key, 'type', o.type, 'id', o.id, 'bytes', ifnull(octet_length(r.data), 0),
-       'rev', ifnull(b.rev, 0), 'seen', json(ifnull(b.seen, '[]')), 'blobs', json(b.blobs)) AS json
+       'rev', ifnull(b.rev, 0), 'seen', json(ifnull(b.seen, '[]')), 'blobs', json(b.blobs),
+       'boardTrashStamp', iif(r.data IS NULL, (${ERASED_BOARD_TRASH_STAMP}), NULL)) AS json
      FROM json_each(?) s CROSS JOIN outbox o ON o.type = s.value
      CROSS JOIN records r ON r.type = o.type AND r.id = o.id
      LEFT JOIN sync_bases b ON b.type = o.type AND b.id = o.id

@@ -7,13 +7,21 @@ import type { Channel } from "./channel";
 import { unpack } from "./documents";
 import { dateBases, markUnreadable, readQueuedHolders, readStandings, readWanted, removeFrom, saveBases } from "./ledger";
 import type { RecordDocument } from "./remote";
+import { readParentNotesOnRestoredBoards, retainRestoredChildren } from "./restoredBoards";
 import { settle, type Arrival } from "./settle";
 
-/** A tombstone may come before its holder's. A holder with an unsent change may outlive its own, so it is settled first. */
+/**
+ * A tombstone can arrive before its parent's. A parent with a queued change, or on a restored board, can win against its
+ * own tombstone, so it is fetched and merged first.
+ */
 async function fetchHoldersAtRisk(channel: Channel, documents: readonly RecordDocument[]): Promise<RecordDocument[]> {
   const tombstones = documents.filter(({ data }) => data === null);
-  const holders = tombstones.length > 0 ? await channel.read((reader) => readQueuedHolders(reader, tombstones)) : [];
-  return holders.length > 0 ? channel.remote.fetch(holders) : [];
+  if (tombstones.length === 0) return [];
+  const parents = await channel.read(async (reader) => [
+    ...(await readQueuedHolders(reader, tombstones)),
+    ...(await readParentNotesOnRestoredBoards(reader, tombstones, channel.deviceId)),
+  ]);
+  return parents.length > 0 ? channel.remote.fetch(uniqBy(parents, keyOf)) : [];
 }
 
 /** Takes in documents, in any order and as often as they come. `alongside` runs in the transaction that stores them. */
@@ -35,12 +43,11 @@ export async function receive(
 
   await channel.write(async (tx) => {
     await alongside?.(tx);
+    const readable = arrivals.map(({ document }) => document);
+    await retainRestoredChildren(tx, readable);
     const byType = groupBy(arrivals, ({ remote }) => remote.type);
     for (const type of RECORD_TYPES) await settle(tx, byType[type] ?? []);
-    await saveBases(
-      tx,
-      arrivals.map(({ document }) => document)
-    );
+    await saveBases(tx, readable);
     await dateBases(tx, known);
     await markUnreadable(tx, unreadable);
   });

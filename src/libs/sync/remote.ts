@@ -1,4 +1,4 @@
-import type { RecordKey, RecordType, Stamps } from "@/domain/records";
+import type { RecordKey, RecordType, Stamp, Stamps } from "@/domain/records";
 import type { Seen } from "@/domain/sync/seen";
 
 /** A record on its way to the server. */
@@ -12,6 +12,8 @@ export interface OutgoingDocument extends RecordKey {
   data: string | null;
   /** The key of each field that is too large for a document. */
   blobs: Record<string, string> | null;
+  /** Set on a tombstone that is deleted together with its board: the board's `trash` stamp, as the deleter last synced it. */
+  boardTrashStamp?: Stamp;
 }
 
 export interface RecordDocument extends OutgoingDocument {

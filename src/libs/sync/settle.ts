@@ -20,6 +20,8 @@ interface Settled extends Merged {
   queued: boolean;
 }
 
+export const isTrashed = ({ value }: Entry): boolean => value !== null && "deletedAt" in value && value.deletedAt !== null;
+
 const idsOf = (settled: readonly Settled[]): string[] => settled.map(({ entry }) => entry.id);
 
 async function decide(tx: Transaction, arrivals: readonly Arrival[]): Promise<Settled[]> {
@@ -39,8 +41,8 @@ async function decide(tx: Transaction, arrivals: readonly Arrival[]): Promise<Se
 /** A record that outlives a deletion from elsewhere keeps what it holds here as a fresh change, but for what is in the Trash. */
 async function holdOnToParts(tx: Transaction, ids: readonly string[]): Promise<void> {
   const held = await tx.entries(await tx.dependents(ids));
-  const wanted = held.filter(({ value }) => !(value && "deletedAt" in value && value.deletedAt !== null));
-  await tx.apply(wanted, { fresh: true });
+  const retained = held.filter((entry) => !isTrashed(entry));
+  await tx.apply(retained, { fresh: true });
 }
 
 /** Drops the queued tombstones of the descendants of `revivedIds`, and marks those records to be fetched again. */

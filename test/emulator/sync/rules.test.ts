@@ -107,8 +107,13 @@ test.each([
   ["too many devices", aRecord({ seen: range(33).map(String) })],
   ["too long a parent", aRecord({ parentId: "x".repeat(201) })],
   ["blobs as text", aRecord({ blobs: "x" })],
+  ["a boardTrashStamp that is not a string", aRecord({ boardTrashStamp: ["s"] })],
+  ["a boardTrashStamp over 64 characters", aRecord({ boardTrashStamp: "x".repeat(65) })],
   ...Object.keys(aRecord()).map((field) => [`no ${field} field`, omit(aRecord(), [field])]),
 ])("a record with %s is refused", (_fault, data) => assertFails(setDoc(doc(owner, HOME, "notes/malformed"), data)));
+
+test("a tombstone with a boardTrashStamp is accepted", () =>
+  assertSucceeds(setDoc(doc(owner, HOME, "notes/cascaded"), aRecord({ data: null, boardTrashStamp: "s" }))));
 
 test("chunks, listings and the clock are checked for name, fields, types and size", async () => {
   await assertSucceeds(setDoc(doc(owner, HOME, `chunks/${HASH}.1`), aChunk(2 ** 19)));

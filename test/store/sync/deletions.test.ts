@@ -1,4 +1,5 @@
 import { millisecondsInDay as DAY } from "date-fns/constants";
+import { range } from "es-toolkit";
 import { expect, test } from "vitest";
 
 import { draftOf } from "@/domain/records";
@@ -10,7 +11,7 @@ import { aBoard, aNote, anAlarm, anAttachment } from "../../support/library";
 import {
   allOn,
   change,
-  eventually,
+  waitUntil,
   noteOn,
   syncAll,
   textOn,
@@ -18,6 +19,13 @@ import {
   twoDevices,
   write,
 } from "../../support/sync/devices";
+
+const LARGE_BOARD_NOTE_COUNT = 520;
+
+/** Stops the listener events of `blockedFeed` from reaching `app`. */
+function blockEvents(app, blockedFeed) {
+  app.network.travel = (leg, feed) => leg === "event" && feed === blockedFeed && new Promise(() => {});
+}
 
 async function eraseNote(app) {
   await app.dispatch(trashNotes(["n"]));
@@ -89,9 +97,9 @@ test("notes written on a board that was deleted forever come back on a Recovered
 
 test("a board's tombstone that overtakes its notes' recovers none of them", async () => {
   const { a, b } = await twoDevices();
-  b.network.travel = (leg, feed) => leg === "event" && feed === "notes" && new Promise(() => {});
+  blockEvents(b, "notes");
   await change(a, (tx) => tx.erase("boards", ["home"]));
-  await eventually(() => allOn(b, "notes")).toEqual([]);
+  await waitUntil(() => allOn(b, "notes")).toEqual([]);
   expect(await allOn(b, "boards")).toEqual([]);
 });
 
@@ -135,7 +143,7 @@ test.each([2001, 2050])("the Trash is purged after 30 days of the server's, on a
   server.now += DAY;
   await syncAll(a);
   expect(await allOn(a, "notes")).toEqual([]);
-  await eventually(() => allOn(b, "notes")).toEqual([]);
+  await waitUntil(() => allOn(b, "notes")).toEqual([]);
 });
 
 test.each([
@@ -206,3 +214,77 @@ test.each(["deleter", "mover"])(
     }
   }
 );
+
+/** Returns two synced devices whose board "home" is in the Trash, with more notes than one push batch holds. */
+async function createTrashedBoard() {
+  const notes = range(LARGE_BOARD_NOTE_COUNT).map((index) => aNote({ id: `n${index}`, text: `text ${index}` }));
+  const devices = await twoDevices({ notes, alarms: [anAlarm("n0")] });
+  await devices.a.dispatch(trashBoard(aBoard()));
+  await syncAll(devices.a, devices.b);
+  return devices;
+}
+
+const restoreHomeBoard = (app) => app.dispatch(restoreFromTrash({ type: "boards", id: "home", title: "Home" }));
+
+async function expectCompleteBoard(app) {
+  const notes = await allOn(app, "notes");
+  expect(notes.filter(({ boardId }) => boardId === "home")).toHaveLength(LARGE_BOARD_NOTE_COUNT);
+  expect(await textOn(app, "n0")).toBe("text 0");
+  expect(await allOn(app, "alarms")).toHaveLength(1);
+}
+
+test("a restored board keeps its notes when an online device deletes it forever before it receives the restore", async () => {
+  const { server, a, b } = await createTrashedBoard();
+  blockEvents(a, "boards");
+  await restoreHomeBoard(b);
+  await syncAll(b);
+
+  await a.dispatch(deleteForever(["home"]));
+  await waitUntil(() => server.documents("notes").some(({ rev }) => rev > 1)).toBe(true);
+
+  await syncAll(a, b);
+  await expectCompleteBoard(a);
+  await expectCompleteBoard(b);
+});
+
+test("a board restored offline keeps its notes when their tombstones reached the server without the board's", async () => {
+  const { server, a, b } = await createTrashedBoard();
+  b.network.setOnline(false);
+  await restoreHomeBoard(b);
+
+  server.refuses = ({ type, data }) => type === "boards" && data === null;
+  await a.dispatch(deleteForever(["home"]));
+  await waitUntil(() => server.documents("alarms")).toMatchObject([{ data: null }]);
+  await syncAll(b);
+
+  server.refuses = () => false;
+  await syncAll(a, b);
+  await expectCompleteBoard(a);
+  await expectCompleteBoard(b);
+});
+
+test("a restored board keeps an alarm whose tombstone arrives before its note's", async () => {
+  const { server, a, b } = await createTrashedBoard();
+  server.refuses = ({ type }) => type === "boards";
+  blockEvents(b, "notes");
+  await restoreHomeBoard(b);
+
+  await a.dispatch(deleteForever(["home"]));
+
+  // Revision 2 is the tombstone, and revision 3 the copy that `b` writes again.
+  await waitUntil(() => server.documents("alarms")).toMatchObject([{ rev: 3, data: expect.any(String) }]);
+  expect(await allOn(b, "alarms")).toHaveLength(1);
+});
+
+test("a board's notes are deleted with it when the deleting device had received its restore", async () => {
+  const { a, b } = await twoDevices();
+  await a.dispatch(trashBoard(aBoard()));
+  await syncAll(a, b);
+  await restoreHomeBoard(b);
+  await syncAll(b, a);
+
+  await change(a, (tx) => tx.erase("boards", ["home"]));
+
+  await syncAll(a, b);
+  expect([await allOn(a, "notes"), await allOn(b, "notes")]).toEqual([[], []]);
+});

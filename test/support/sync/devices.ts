@@ -65,7 +65,7 @@ export const allOn = (app, type) => app.read((reader) => reader.all(type));
 export const wordsOf = (note) => note && plainText(parseBody(note.body));
 export const textOn = async (app, id) => wordsOf(await noteOn(app, id));
 export const statusOf = (app) => selectSyncStatus(app.state());
-export const eventually = (read) => expect.poll(read, { timeout: 60_000 });
+export const waitUntil = (read) => expect.poll(read, { timeout: 60_000 });
 
 /** A note's versions, newest first, each as a bundle with its `id` and `text`. */
 export const historyOn = (app, noteId = "n") =>
