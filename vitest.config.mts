@@ -23,6 +23,7 @@ export default defineConfig({
     setupFiles: ["test/support/setup.ts"],
     testTimeout: 120_000,
     hookTimeout: 120_000,
+    expect: { poll: { timeout: 60_000 } },
     projects: [
       { extends: true, test: { name: "unit", include: ["test/**/*.test.ts"], exclude: ["test/{emulator,release}/**"] } },
       { extends: true, test: { name: "emulator", include: ["test/emulator/**/*.test.ts"] } },

@@ -22,7 +22,7 @@ test.each(["ios", "android"])("app switcher protection lasts until the app is in
   await hideFromAppSwitcher(false);
   expect(appSwitcher.showsScreen).toBe(false);
   setAppState("active");
-  await vi.waitUntil(() => appSwitcher.showsScreen);
+  await expect.poll(() => appSwitcher.showsScreen).toBe(true);
 });
 
 test("app switcher protection survives an inactive state", async () => {

@@ -15,7 +15,7 @@ import { watchSync } from "@/store/sync/watch";
 import { setConnected } from "../../fakes/packages/@react-native-community/netinfo";
 import { withCode } from "../../support/codes";
 import { aBoard, aNote, anAlarm } from "../../support/library";
-import { allOn, attach, change, waitUntil, statusOf, syncAll, textOn, write } from "../../support/sync/devices";
+import { allOn, attach, change, statusOf, syncAll, textOn, write } from "../../support/sync/devices";
 import { cloudApp, newAddress, signIn } from "../support/account";
 
 async function twoDevices(records = {}) {
@@ -67,8 +67,8 @@ test("a lost network shows at once, and sync carries on when it is back", async 
   expect(statusOf(a).problem).toBe("unreachable");
   await write(a, "meanwhile");
   setConnected(true);
-  await waitUntil(() => textOn(b)).toBe("meanwhile");
-  await waitUntil(() => statusOf(a)).toMatchObject({ problem: null, waiting: 0 });
+  await expect.poll(() => textOn(b)).toBe("meanwhile");
+  await expect.poll(() => statusOf(a)).toMatchObject({ problem: null, waiting: 0 });
 });
 
 test("the background refresh pulls before it tops up, so an alarm set elsewhere reaches a closed phone", async () => {

@@ -11,7 +11,7 @@ import { aConnector, aFrame } from "../../support/canvas";
 import { aDrawing, aShape } from "../../support/drawings";
 import { aBoard, anAlarm, aNote, saveRecords } from "../../support/library";
 import { aPlace } from "../../support/places";
-import { allOn, change, waitUntil, historyOn, noteOn, textOn, textsInHistory, write } from "../../support/sync/devices";
+import { allOn, change, historyOn, noteOn, textOn, textsInHistory, write } from "../../support/sync/devices";
 import { phoneWith } from "../places/device";
 import { addFile, backupOf, contentsOf, device, liveTitles, restoreOn } from "./support";
 
@@ -148,7 +148,7 @@ describe.each(MODES)("%s", (mode) => {
     const { app } = await phoneWith([]);
     onTestFinished(app.dispatch(watchAlarms));
     await restoreOn(app, bytes, mode);
-    await waitUntil(() => app.services.notifier.pending()).toHaveLength(1);
-    await waitUntil(() => phone.mostRegions).toBe(1);
+    await expect.poll(() => app.services.notifier.pending()).toHaveLength(1);
+    await expect.poll(() => phone.mostRegions).toBe(1);
   });
 });

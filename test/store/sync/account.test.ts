@@ -13,7 +13,7 @@ import { travel } from "@/store/undo/travel";
 import { memoryServer } from "../../fakes/memoryServer";
 import { testApp } from "../../support/app";
 import { aBoard, aNote } from "../../support/library";
-import { allOn, attach, change, connect, waitUntil, syncAll, textOn, twoDevices, write } from "../../support/sync/devices";
+import { allOn, attach, change, connect, syncAll, textOn, twoDevices, write } from "../../support/sync/devices";
 
 test.each([
   ["copy", 300],
@@ -65,7 +65,7 @@ test("a reply that comes after sign-out puts nothing back", async () => {
   const late = [];
   b.network.travel = (leg, method) => method === "readFeed" && leg === "request" && new Promise((arrive) => late.push(arrive));
   const round = b.dispatch(syncNow());
-  await waitUntil(() => late.length).toBeGreaterThan(0);
+  await expect.poll(() => late.length).toBeGreaterThan(0);
   await write(a, "v2");
   await b.dispatch(leaveAccount("remove"));
   late.forEach((arrive) => arrive());

@@ -12,7 +12,6 @@ import { aNote } from "../../support/library";
 import {
   allOn,
   change,
-  waitUntil,
   historyOn,
   noteOn,
   statusOf,
@@ -26,7 +25,7 @@ import {
 test("an edit shows on the other device without anyone asking", async () => {
   const { a, b } = await twoDevices();
   await write(a, "v2");
-  await waitUntil(() => textOn(b)).toBe("v2");
+  await expect.poll(() => textOn(b)).toBe("v2");
 });
 
 test("typing on while the server's reply is held makes no conflict, and the reply leaves the row alone", async () => {
@@ -38,11 +37,11 @@ test("typing on while the server's reply is held makes no conflict, and the repl
   a.library.subscribe(({ origin, changes }) => origin === "sync" && pulled.push(...changes));
 
   await write(a, "milk");
-  await waitUntil(() => textOn(b)).toBe("milk");
+  await expect.poll(() => textOn(b)).toBe("milk");
   await write(a, "milk eggs");
   release();
 
-  await waitUntil(() => textOn(b)).toBe("milk eggs");
+  await expect.poll(() => textOn(b)).toBe("milk eggs");
   await syncAll(a, b);
   expect(await noteOn(a)).toEqual(await noteOn(b));
   expect(await noteOn(a)).toMatchObject({ conflictVersionId: null });
@@ -54,8 +53,8 @@ test.each(["a", "b"])("a lost reply makes no conflict when device %s writes on",
   const { a, b } = devices;
   a.network.travel = (leg) => leg !== "request" && a.network.setOnline(false);
   await write(a, "milk");
-  await waitUntil(() => textOn(b)).toBe("milk");
-  await waitUntil(() => statusOf(a)).toMatchObject({ problem: "unreachable", waiting: 1 });
+  await expect.poll(() => textOn(b)).toBe("milk");
+  await expect.poll(() => statusOf(a)).toMatchObject({ problem: "unreachable", waiting: 1 });
 
   await write(devices[next], "milk eggs");
   await syncAll(b);
@@ -126,7 +125,7 @@ test.each(["loser", "winner"])(
     }
 
     await b.dispatch(versionSeen("n", conflictVersionId));
-    await waitUntil(() => noteOn(a)).toMatchObject({ conflictVersionId: null });
+    await expect.poll(() => noteOn(a)).toMatchObject({ conflictVersionId: null });
   }
 );
 

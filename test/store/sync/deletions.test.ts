@@ -8,17 +8,7 @@ import { keepPendingVersions } from "@/store/history/keep";
 import { deleteForever, restoreFromTrash, trashNotes } from "@/store/trash/actions";
 
 import { aBoard, aNote, anAlarm, anAttachment } from "../../support/library";
-import {
-  allOn,
-  change,
-  waitUntil,
-  noteOn,
-  syncAll,
-  textOn,
-  textsInHistory,
-  twoDevices,
-  write,
-} from "../../support/sync/devices";
+import { allOn, change, noteOn, syncAll, textOn, textsInHistory, twoDevices, write } from "../../support/sync/devices";
 
 const LARGE_BOARD_NOTE_COUNT = 520;
 
@@ -99,7 +89,7 @@ test("a board's tombstone that overtakes its notes' recovers none of them", asyn
   const { a, b } = await twoDevices();
   blockEvents(b, "notes");
   await change(a, (tx) => tx.erase("boards", ["home"]));
-  await waitUntil(() => allOn(b, "notes")).toEqual([]);
+  await expect.poll(() => allOn(b, "notes")).toEqual([]);
   expect(await allOn(b, "boards")).toEqual([]);
 });
 
@@ -143,7 +133,7 @@ test.each([2001, 2050])("the Trash is purged after 30 days of the server's, on a
   server.now += DAY;
   await syncAll(a);
   expect(await allOn(a, "notes")).toEqual([]);
-  await waitUntil(() => allOn(b, "notes")).toEqual([]);
+  await expect.poll(() => allOn(b, "notes")).toEqual([]);
 });
 
 test.each([
@@ -240,7 +230,7 @@ test("a restored board keeps its notes when an online device deletes it forever 
   await syncAll(b);
 
   await a.dispatch(deleteForever(["home"]));
-  await waitUntil(() => server.documents("notes").some(({ rev }) => rev > 1)).toBe(true);
+  await expect.poll(() => server.documents("notes").some(({ rev }) => rev > 1)).toBe(true);
 
   await syncAll(a, b);
   await expectCompleteBoard(a);
@@ -254,7 +244,7 @@ test("a board restored offline keeps its notes when their tombstones reached the
 
   server.refuses = ({ type, data }) => type === "boards" && data === null;
   await a.dispatch(deleteForever(["home"]));
-  await waitUntil(() => server.documents("alarms")).toMatchObject([{ data: null }]);
+  await expect.poll(() => server.documents("alarms")).toMatchObject([{ data: null }]);
   await syncAll(b);
 
   server.refuses = () => false;
@@ -272,7 +262,7 @@ test("a restored board keeps an alarm whose tombstone arrives before its note's"
   await a.dispatch(deleteForever(["home"]));
 
   // Revision 2 is the tombstone, and revision 3 the copy that `b` writes again.
-  await waitUntil(() => server.documents("alarms")).toMatchObject([{ rev: 3, data: expect.any(String) }]);
+  await expect.poll(() => server.documents("alarms")).toMatchObject([{ rev: 3, data: expect.any(String) }]);
   expect(await allOn(b, "alarms")).toHaveLength(1);
 });
 

@@ -7,23 +7,12 @@ import { selectSyncState } from "@/store/sync/slice";
 import { memoryServer } from "../../fakes/memoryServer";
 import { testApp } from "../../support/app";
 import { aNote } from "../../support/library";
-import {
-  allOn,
-  change,
-  connect,
-  waitUntil,
-  noteOn,
-  statusOf,
-  syncAll,
-  textOn,
-  twoDevices,
-  write,
-} from "../../support/sync/devices";
+import { allOn, change, connect, noteOn, statusOf, syncAll, textOn, twoDevices, write } from "../../support/sync/devices";
 
 afterEach(() => void vi.useRealTimers());
 
 const notes = (count) => range(count).map((index) => aNote({ id: `note${index}` }));
-const isSynced = (app) => waitUntil(() => selectSyncState(app.state())).toBe("synced");
+const isSynced = (app) => expect.poll(() => selectSyncState(app.state())).toBe("synced");
 
 /** Writes the note as a later release would. */
 function writeAsNewerRelease(server, fields, stamps = {}) {
@@ -36,11 +25,11 @@ test("edits made offline wait through a restart and are then sent", async () => 
   const { server, a, b } = await twoDevices();
   a.network.setOnline(false);
   await write(a, "offline");
-  await waitUntil(() => statusOf(a)).toMatchObject({ problem: "unreachable", waiting: 1 });
+  await expect.poll(() => statusOf(a)).toMatchObject({ problem: "unreachable", waiting: 1 });
   a.dispatch(stopSyncing());
 
   await isSynced(await connect(await a.restart(), server));
-  await waitUntil(() => textOn(b)).toBe("offline");
+  await expect.poll(() => textOn(b)).toBe("offline");
 });
 
 test("an unreachable server is tried again by itself, after waits that grow", async () => {
@@ -73,8 +62,8 @@ test("one refused record does not hold up the rest", async () => {
   const { server, a, b } = await twoDevices();
   server.refuses = ({ id }) => id === "note13";
   await change(a, (tx) => tx.save("notes", notes(600)));
-  await waitUntil(async () => (await allOn(b, "notes")).length).toBe(600);
-  await waitUntil(() => statusOf(a)).toMatchObject({ refused: 1, waiting: 1 });
+  await expect.poll(async () => (await allOn(b, "notes")).length).toBe(600);
+  await expect.poll(() => statusOf(a)).toMatchObject({ refused: 1, waiting: 1 });
 
   server.refuses = () => false;
   await syncAll(a, b);
@@ -128,7 +117,7 @@ test("a pull that cannot be stored moves no cursor", async () => {
   vi.spyOn(console, "error").mockImplementation(() => {});
   await b.read(() => b.sql.script("CREATE TRIGGER full BEFORE INSERT ON faces BEGIN SELECT RAISE(ABORT, 'disk is full'); END"));
   await write(a, "v2");
-  await waitUntil(() => statusOf(b).problem).toBe("storage");
+  await expect.poll(() => statusOf(b).problem).toBe("storage");
   server.now += 60_000;
   expect(await b.dispatch(syncNow())).toBe(false);
 
@@ -150,7 +139,7 @@ test("a drag is one write", async () => {
   const { server, a, b } = await twoDevices();
   server.writes = 0;
   await change(a, (tx) => tx.update("notes", ["n"], { x: 7 }));
-  await waitUntil(() => noteOn(b)).toMatchObject({ x: 7 });
+  await expect.poll(() => noteOn(b)).toMatchObject({ x: 7 });
   await Promise.all([a, b].map(isSynced));
   expect(server.writes).toBe(1);
 });

@@ -13,7 +13,6 @@ import {
   attach,
   change,
   connect,
-  waitUntil,
   noteOn,
   statusOf,
   syncAll,
@@ -34,7 +33,7 @@ test("a note above the document limit syncs, and a drag of it is still one write
   server.writes = 0;
   const travel = vi.spyOn(a.network, "travel");
   await change(b, (tx) => tx.update("notes", ["n"], { x: 7 }));
-  await waitUntil(async () => (await noteOn(a)).x).toBe(7);
+  await expect.poll(async () => (await noteOn(a)).x).toBe(7);
   expect(server.writes).toBe(1);
   expect(travel).not.toHaveBeenCalledWith("request", "getChunk");
 });
@@ -62,16 +61,16 @@ test.each([0, 10, 2 ** 19, 2_500_000])("a file of %i bytes reaches the other dev
   const { a, b } = await twoDevices();
   const bytes = randomBytes(size);
   const key = await attach(a, bytes);
-  await waitUntil(() => holds(b, key, bytes)).toBe(true);
+  await expect.poll(() => holds(b, key, bytes)).toBe(true);
 });
 
 test("a file on its way holds up no note", async () => {
   const { a, b } = await twoDevices();
   a.network.travel = (_leg, method) => method === "putChunk" && new Promise(() => {});
   await attach(a, randomBytes(100), { name: "slow.pdf" });
-  await waitUntil(() => statusOf(a).files).toBe(1);
+  await expect.poll(() => statusOf(a).files).toBe(1);
   await write(a, "v2");
-  await waitUntil(() => textOn(b)).toBe("v2");
+  await expect.poll(() => textOn(b)).toBe("v2");
   expect(await allOn(b, "attachments")).toHaveLength(1);
   expect((await a.dispatch(readHeldOnlyHere())).files).toEqual(["slow.pdf"]);
 });
@@ -84,7 +83,7 @@ test("a file over the limit stays where it was added, and its record syncs", asy
   expect(await allOn(b, "attachments")).toMatchObject([{ name: "film.mov" }]);
   expect((await a.dispatch(readHeldOnlyHere())).files).toEqual(["film.mov"]);
   expect((await b.dispatch(readHeldOnlyHere())).files).toEqual([]);
-  await waitUntil(() => selectSyncState(a.state())).toBe("synced");
+  await expect.poll(() => selectSyncState(a.state())).toBe("synced");
 });
 
 test.each([

@@ -109,7 +109,7 @@ test("a saved memo plays on a phone, from where it is asked to", async () => {
   const player = await openPlayer(await app.dispatch(attachmentFile((await attachmentsOf(app))[0])), events);
   player.seek(2);
   player.play();
-  await vi.waitFor(() => expect(events.onChange).toHaveBeenCalled());
+  await expect.poll(() => events.onChange).toHaveBeenCalled();
   audio.player.emit({ didJustFinish: true });
 
   expect(audio.player.seekTo).toHaveBeenCalledWith(2, 0, 0);

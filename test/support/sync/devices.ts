@@ -35,7 +35,7 @@ export async function connect(app, server, uid = "user") {
 export async function syncAll(...apps) {
   for (const app of [...apps, ...apps, ...apps]) {
     app.network?.setOnline(true);
-    await expect.poll(() => app.dispatch(syncNow()), { timeout: 60_000 }).toBe(true);
+    await expect.poll(() => app.dispatch(syncNow())).toBe(true);
   }
 }
 
@@ -65,7 +65,6 @@ export const allOn = (app, type) => app.read((reader) => reader.all(type));
 export const wordsOf = (note) => note && plainText(parseBody(note.body));
 export const textOn = async (app, id) => wordsOf(await noteOn(app, id));
 export const statusOf = (app) => selectSyncStatus(app.state());
-export const waitUntil = (read) => expect.poll(read, { timeout: 60_000 });
 
 /** A note's versions, newest first, each as a bundle with its `id` and `text`. */
 export const historyOn = (app, noteId = "n") =>
