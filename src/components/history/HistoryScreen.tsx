@@ -3,8 +3,9 @@ import { useEffect, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { ClockIcon } from "react-native-heroicons/outline";
 
-import { SPACE } from "@/constants/theme";
+import { SIZE, SPACE } from "@/constants/theme";
 import { useAction } from "@/hooks/store";
+import { useColumns } from "@/hooks/useColumns";
 import { useFace } from "@/hooks/useFace";
 import { useLibraryQuery } from "@/hooks/useLibraryQuery";
 import { readVersionList } from "@/libs/database/versions";
@@ -29,6 +30,7 @@ export function HistoryScreen({ noteId, conflictId }: { noteId: string; conflict
   );
   const [openId, setOpenId] = useState(conflictId);
   const act = useAction();
+  const columnCount = useColumns(SIZE.wideColumn);
   const open = versions?.find(({ id }) => id === openId);
   const loserId = face?.conflictVersionId ?? conflictId;
 
@@ -46,7 +48,7 @@ export function HistoryScreen({ noteId, conflictId }: { noteId: string; conflict
   );
 
   return (
-    <Screen title={t("history.title")} scroll={false}>
+    <Screen title={t("history.title")} scroll={false} maxWidth={SIZE.wideColumn}>
       {face === null || versions?.length === 0 ? (
         <ScrollableEmptyState
           icon={ClockIcon}
@@ -56,6 +58,7 @@ export function HistoryScreen({ noteId, conflictId }: { noteId: string; conflict
       ) : (
         <FlashList
           data={versions}
+          numColumns={columnCount}
           extraData={loserId}
           keyExtractor={({ id }) => id}
           maintainVisibleContentPosition={{ disabled: true }}
@@ -84,6 +87,6 @@ export function HistoryScreen({ noteId, conflictId }: { noteId: string; conflict
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.xxl },
-  header: { paddingBottom: SPACE.md, gap: SPACE.md },
+  list: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.xxl },
+  header: { paddingHorizontal: SPACE.xs, paddingBottom: SPACE.md, gap: SPACE.md },
 });

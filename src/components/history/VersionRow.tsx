@@ -54,7 +54,9 @@ export function VersionRow({ version, mark, onPress }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: {
+    flexGrow: 1,
     minHeight: 87,
+    marginHorizontal: SPACE.xs,
     marginBottom: SPACE.sm,
     padding: SPACE.md,
     gap: SPACE.md,
