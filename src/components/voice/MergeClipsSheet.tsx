@@ -9,6 +9,7 @@ import { useAppDispatch } from "@/hooks/store";
 import { useNoteParts } from "@/hooks/useNoteParts";
 import { useSubmit } from "@/hooks/useSubmit";
 import { t } from "@/libs/i18n";
+import { formatPercent } from "@/libs/locale";
 import { mergeClips } from "@/store/voice/merge";
 
 import { Button } from "../ui/Button";
@@ -69,7 +70,11 @@ export function MergeClipsSheet({ noteId, onClose }: { noteId: string; onClose: 
             {host}
           </View>
           <ErrorText message={error} />
-          <Button label={busy ? t("media.merge.progress", { percent }) : label} busy={busy} onPress={submit} />
+          <Button
+            label={busy ? t("media.merge.progress", { percent: formatPercent(percent / 100) }) : label}
+            busy={busy}
+            onPress={submit}
+          />
           {busy && <Button kind="quiet" label={t("common.cancel")} onPress={() => merging.current?.abort()} />}
         </>
       )}

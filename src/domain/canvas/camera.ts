@@ -95,10 +95,6 @@ export function edgeVelocity(at: ScreenPoint, view: Viewport): ScreenPoint {
   return { x: along(at.x, view.width, EDGE.reach), y: along(at.y, view.height, Math.max(EDGE.reach, view.bars)) };
 }
 
-export function percentOf(zoom: number): string {
-  return zoom < 0.0095 ? "<1%" : `${Math.round(zoom * 100)}%`;
-}
-
 export function seenBetweenBars(camera: Camera, view: Viewport): Box {
   return seenBy(camera, clearPart(view));
 }

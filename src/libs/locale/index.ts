@@ -1,7 +1,8 @@
 import { getCalendars, getLocales } from "expo-localization";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
-import { memoize } from "es-toolkit/function";
+import { memoize, once } from "es-toolkit/function";
 
+import type { PercentFormat } from "@/domain/canvas/zoomLabel";
 import { MB } from "@/domain/limits";
 
 import { i18n, t } from "../i18n";
@@ -63,6 +64,13 @@ const getNumberFormat = memoize((options: Intl.NumberFormatOptions) => new Intl.
 
 export const formatNumber = (value: number, options: Intl.NumberFormatOptions = {}): string =>
   getNumberFormat(options).format(value);
+
+export const formatPercent = (ratio: number): string => formatNumber(ratio, { style: "percent", useGrouping: false });
+
+export const getPercentFormat = once((): PercentFormat => ({
+  pattern: formatPercent(1).replace(formatNumber(100), "#"),
+  digits: Array.from({ length: 10 }, (_, digit) => formatNumber(digit)),
+}));
 
 // i18next would format `{{count, number}}` for the language of the messages, and not for the device's locale.
 i18n.services.formatter?.add("number", (value: number) => formatNumber(value));

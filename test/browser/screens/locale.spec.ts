@@ -1,6 +1,7 @@
 import { sampleLibrary } from "../../../dev/sampleLibrary";
 import { aBoard, anAlarm, anAttachment, aNote } from "../../support/library";
 import { button, expect, test } from "../support/app";
+import { lookingAt, zoomReadout } from "../support/canvas";
 
 const LIBRARY = {
   boards: [aBoard()],
@@ -34,6 +35,17 @@ for (const [locale, expected] of Object.entries(EXPECTED_FORMATS)) {
     test("decimals follow the device's locale", async ({ page, launch }) => {
       await launch(LIBRARY, { path: "/boards" });
       await expect(button(page, /^Home, 1 note/)).toContainText(expected.size);
+    });
+  });
+}
+
+for (const [locale, expected] of Object.entries({ "tr-TR": "%50", "ar-EG": "٥٠٪" })) {
+  test.describe(locale, () => {
+    test.use({ locale });
+
+    test("the zoom percentage follows the device's locale", async ({ page, launch }) => {
+      await launch(LIBRARY, lookingAt(0.5));
+      await expect(zoomReadout(page)).toContainText(expected);
     });
   });
 }

@@ -4,7 +4,7 @@ import { centreOf, fingers } from "./touch";
 
 export const canvas = (page) => page.getByRole("group", { name: "Canvas" });
 export const card = (page, title) => canvas(page).getByRole("button", { name: new RegExp(`^${title}(,|$)`) });
-export const zoomReadout = (page) => page.getByRole("button", { name: /^Zoom .*%/ });
+export const zoomReadout = (page) => page.getByRole("button", { name: /^Zoom .*, reset to actual size$/ });
 
 /** Launch options that put the board's origin at the screen's top left corner, or else `x` and `y` at its centre. */
 export const lookingAt = (zoom = 1, x = 195 / zoom, y = 422 / zoom) => ({ device: { viewports: { home: { x, y, zoom } } } });

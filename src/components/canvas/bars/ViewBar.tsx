@@ -11,10 +11,11 @@ import {
 import { useDerivedValue } from "react-native-reanimated";
 
 import { FONT, SIZE } from "@/constants/theme";
-import { percentOf } from "@/domain/canvas/camera";
+import { formatZoom } from "@/domain/canvas/zoomLabel";
 import { useAction, useAppDispatch, useAppSelector } from "@/hooks/store";
 import { usePalette } from "@/hooks/usePalette";
 import { t } from "@/libs/i18n";
+import { getPercentFormat } from "@/libs/locale";
 import { menuSet } from "@/store/canvas/slice";
 import { listViewSet } from "@/store/device/slice";
 import { selectNextStep, type Direction } from "@/store/undo/slice";
@@ -46,10 +47,15 @@ function StepButton({ direction }: { direction: Direction }): ReactElement {
 
 function ZoomReadout({ pilot }: { pilot: Pilot }): ReactElement {
   const { zoom } = pilot.rig;
-  const resting = useAppSelector(({ device, openBoard }) => percentOf(device.viewports[openBoard.boardId ?? ""]?.zoom ?? 1));
-  const text = useDerivedValue(() => percentOf(zoom.get()));
+  const format = getPercentFormat();
+  const savedZoom = useAppSelector(({ device, openBoard }) => device.viewports[openBoard.boardId ?? ""]?.zoom ?? 1);
+  const text = useDerivedValue(() => formatZoom(zoom.get(), format));
   return (
-    <Touchable aria-label={t("canvas.zoom", { percent: resting })} onPress={() => pilot.zoomTo(1)} style={styles.readout}>
+    <Touchable
+      aria-label={t("canvas.zoom", { percent: formatZoom(savedZoom, format) })}
+      onPress={() => pilot.zoomTo(1)}
+      style={styles.readout}
+    >
       <LiveText text={text} style={[styles.percent, { color: usePalette().text }]} />
     </Touchable>
   );

@@ -6,7 +6,7 @@ import { TEXT_ZOOM_STEPS } from "@/constants/textStyles";
 import { SPACE } from "@/constants/theme";
 import { useAction } from "@/hooks/store";
 import { t } from "@/libs/i18n";
-import { formatNumber } from "@/libs/locale";
+import { formatPercent } from "@/libs/locale";
 import { changeTextZoom } from "@/store/editor/actions";
 import type { OpenNote } from "@/store/editor/EditorSession";
 
@@ -18,7 +18,7 @@ const larger = (zoom: number): number => TEXT_ZOOM_STEPS.find((step) => step > z
 
 export function ZoomTools({ note: { id, textZoom } }: { note: OpenNote }): ReactElement {
   const act = useAction();
-  const percent = formatNumber(textZoom / 100, { style: "percent", useGrouping: false });
+  const percent = formatPercent(textZoom / 100);
   const step = (next: (zoom: number) => number): object => ({
     disabled: next(textZoom) === textZoom,
     onPress: () => act(changeTextZoom(id, next)),
