@@ -47,6 +47,6 @@ test("the entry scripts exclude the lazily loaded packages", () => {
   const scripts = [...readFileSync("dist/index.html", "utf8").matchAll(/<script src="([^"]+)"/g)];
   const modules = listModules(scripts.map(([, url]) => `dist${url}.map`));
   expect(modules).toContainEqual(expect.stringContaining("node_modules/react-dom/"));
-  const lazyPackages = /node_modules\/(@?firebase|tesseract\.js|@zip\.js|@?mediabunny|markdown-it|axios)\//;
+  const lazyPackages = /node_modules\/(@?firebase|tesseract\.js|@zip\.js|@?mediabunny|markdown-it|htmlparser2|axios)\//;
   expect(modules.filter((name) => lazyPackages.test(name))).toEqual([]);
 });

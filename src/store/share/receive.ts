@@ -1,7 +1,7 @@
 import { LIMITS } from "@/domain/limits";
 import { loneUrl } from "@/domain/links/address";
 import { hasContent } from "@/domain/share/item";
-import { wordsOf, type Words } from "@/domain/share/words";
+import type { Words } from "@/domain/share/words";
 import { kindOf } from "@/domain/transfer/sources";
 import { fileFromDataUri } from "@/libs/files/dataUri";
 import type { LocalFile } from "@/libs/files/file";
@@ -24,11 +24,12 @@ export function bestForm({ files = [], ...words }: Incoming): Incoming {
 }
 
 /** Words that are refused do not hold up the files that came with them. */
-function unpack({ files = [], ...incoming }: Incoming): {
+async function unpack({ files = [], ...incoming }: Incoming): Promise<{
   words: Omit<Words, "pictures">;
   files: readonly LocalFile[];
   refusal: string;
-} {
+}> {
+  const { wordsOf } = await import("@/domain/markup");
   try {
     const { pictures, ...words } = wordsOf(incoming);
     return { words, files: [...files, ...pictures.map((uri) => fileFromDataUri(uri, t("editor.pastedPicture")))], refusal: "" };
@@ -45,7 +46,7 @@ const canOnlyBeImported = ({ name, size }: LocalFile): boolean =>
 export const copyIn =
   (incoming: Incoming, id: string): AppThunk =>
   async (dispatch, _getState, { library }) => {
-    const { words, files, refusal } = unpack(incoming);
+    const { words, files, refusal } = await unpack(incoming);
     if (files.some(canOnlyBeImported) && files.every(({ name }) => kindOf(name)))
       return void dispatch(importRequested({ id, files }));
     const copied = await dispatch(storeFiles(files, (name) => dispatch(noticeShown({ text: t("media.adding", { name }) }))));
