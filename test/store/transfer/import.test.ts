@@ -113,8 +113,30 @@ describe("Markdown", () => {
     ["> quoted\n\n```js\nif (a < b)\n  go();\n```", "File name", "quoted\n\nif (a < b)\n  go();"],
     ["See [[Other note]] and ![a chart](https://site.test/c.png)", "File name", "See [[Other note]] and a chart"],
     ["A claim[^1]\n\n[^1]: Ibid", "File name", "A claim[^1]\n\n[^1]: Ibid"],
+    ["| Who | Phone |\n|---|---|\n| [[Bakery|Shop]] | 555-0100 |", "File name", "Who\tPhone\n[[Bakery\tShop]] | 555-0100"],
+    ["> | a |\n> |---|\n> | `ls \\| wc` |", "File name", "a\nls | wc"],
+    [
+      "Sources\n\n[1]: https://site.test/paper\n[wifi]: hunter2",
+      "File name",
+      "Sources\n\n[1]: https://site.test/paper\n[wifi]: hunter2",
+    ],
+    ["See [the paper][P]\n\n[p]: https://site.test/paper", "File name", "See the paper"],
+    [
+      "<details>\n<summary>Setup</summary>\nssh <host> as <me@site.test>\n</details>",
+      "File name",
+      "Setup\nssh <host> as <me@site.test>",
+    ],
+    ["---\ntitle: Invoice #42\n---\nBody", "Invoice", "Body\n\ntitle: Invoice #42"],
+    ["---\n# Meeting\nTime: 10am\n---\nBody", "File name", "Body\n\n# Meeting\nTime: 10am"],
+    ["---\ntitle: 'Invoice #42'\n---\nBody", "Invoice #42", "Body"],
   ])("%j keeps its words", async (markdown, title, text) => {
     expect(await read(markdown)).toMatchObject({ title, text });
+  });
+
+  test("a note that is embedded in another is imported as a note", async () => {
+    const vault = await zipBytes({ "A.md": "alpha ![](B.md)", "B.md": "beta ![more](C.md)", "C.md": "gamma" });
+    const { notes } = await imported({ "vault.zip": vault });
+    expect(notes.map(({ text }) => text)).toEqual(["alpha ![](B.md)", "beta ![more](C.md)", "gamma"]);
   });
 
   test("a zipped vault gives a board for each folder and canvas, and finds its pictures", async () => {

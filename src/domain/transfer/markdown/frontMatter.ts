@@ -2,7 +2,7 @@ import { isPlainObject } from "es-toolkit/predicate";
 import { attempt } from "es-toolkit/util";
 import { parseISO } from "date-fns/parseISO";
 import * as v from "valibot";
-import { parse, stringify } from "yaml";
+import { Lexer, parse, stringify } from "yaml";
 
 import { NOTE_COLOR_NAMES } from "@/constants/noteColors";
 
@@ -38,6 +38,8 @@ interface FrontMatter extends Partial<Pick<Note, "title" | "bgValue" | "pinned" 
   others: string;
 }
 
+const hasComment = (yaml: string): boolean => [...new Lexer().lex(yaml)].some((token) => token.startsWith("#"));
+
 export function readFrontMatter(text: string): FrontMatter {
   const [whole, yaml = ""] = FENCED.exec(text) ?? [];
   const [, parsed] = whole ? attempt((): unknown => parse(yaml, AS_WRITTEN)) : [];
@@ -52,7 +54,7 @@ export function readFrontMatter(text: string): FrontMatter {
     return undefined;
   }
 
-  return {
+  const fields = {
     markdown: text.slice(whole.length),
     title: take(/^title$/i, v.string()),
     tags: (take(/^(tags?|labels)$/i, names) ?? []).filter((name) => name.trim()),
@@ -60,8 +62,10 @@ export function readFrontMatter(text: string): FrontMatter {
     pinned: take(/^pinned$/i, flag),
     createdAt: take(/^created$/i, date) ?? take(/^date$/i, date),
     updatedAt: take(/^(updated|modified)$/i, date),
-    others: left.size > 0 ? stringify(left, AS_WRITTEN).trimEnd() : "",
   };
+  // YAML parses the "#42" of "Invoice #42" as a comment, so front matter with a comment is also kept verbatim.
+  if (hasComment(yaml)) return { ...fields, others: yaml };
+  return { ...fields, others: left.size > 0 ? stringify(left, AS_WRITTEN).trimEnd() : "" };
 }
 
 /** An empty title is stated, as a reader would otherwise take the file's name for one. */

@@ -5,14 +5,17 @@ import { extensionOf } from "../../attachments/fileName";
 import { webUrl } from "../../links/address";
 import { kindOf } from "../sources";
 import { spacerBetween, type BlockKind } from "./dialect";
+import { keepExcessCells, keepUnusedDefinitions } from "./keepDroppedText";
 
 const EMPTY_LINE = "<div><br></div>";
 const KEEPS_SPACES = 'dir="auto" style="white-space:pre-wrap"';
 /** Anything else between angle brackets is somebody's words, like List<String>. */
-const KNOWN_TAG =
-  /^\s*<\/?(a|b|i|u|s|p|em|br|hr|ul|ol|li|h[1-6]|t[rdh]|del|div|img|ins|kbd|pre|su[bp]|code|font|mark|span|small|table|tbody|thead|center|figure|strike|strong|details|picture|summary|blockquote)[\s/>]/i;
+const TAG_NAMES =
+  "a|b|i|u|s|p|em|br|hr|ul|ol|li|h[1-6]|t[rdh]|col|del|div|img|ins|kbd|pre|su[bp]|code|font|mark|span|small|table|tbody|tfoot|thead|center|figure|source|strike|strong|caption|details|picture|summary|colgroup|blockquote|figcaption";
+const KNOWN_TAG = new RegExp(`^\\s*</?(${TAG_NAMES})[\\s/>]`, "i");
+const UNKNOWN_TAG_START = new RegExp(`<(?!/?(${TAG_NAMES})[\\s/>])`, "gi");
 
-const parser = new MarkdownIt({ html: true });
+const parser = new MarkdownIt({ html: true }).use(keepUnusedDefinitions).use(keepExcessCells);
 const { escapeHtml } = parser.utils;
 const { rules } = parser.renderer;
 
@@ -26,17 +29,6 @@ parser.core.ruler.before("inline", "checklists", ({ tokens }) => {
     item.attrSet("data-checked", String(box[1] !== " "));
     line.content = line.content.slice(box[0].length) || "<br>";
   }
-});
-
-// A footnote of one word would pass for a link's definition, and vanish.
-parser.block.ruler.before("reference", "footnotes", (state, line) => {
-  const content = state.getLines(line, line + 1, state.blkIndent, false);
-  if (!content.startsWith("[^")) return false;
-  state.line = line + 1;
-  state.push("paragraph_open", "p", 1).map = [line, state.line];
-  Object.assign(state.push("inline", "", 0), { content, children: [] });
-  state.push("paragraph_close", "p", -1);
-  return true;
 });
 
 // Obsidian writes a picture as ![[name.png|width]].
@@ -57,12 +49,14 @@ rules.list_item_open = (tokens, index, options, _env, renderer) =>
   renderer.renderToken(tokens, index, options) + (tokens[index + 1]?.type.includes("list") ? EMPTY_LINE : "");
 rules.html_inline = rules.html_block = (tokens, index) => {
   const { content = "", block } = tokens[index] ?? {};
-  if (KNOWN_TAG.test(content)) return content;
+  if (KNOWN_TAG.test(content)) return content.replace(UNKNOWN_TAG_START, "&lt;");
   return block ? `<div ${KEEPS_SPACES}>${escapeHtml(content)}</div>` : escapeHtml(content);
 };
 // A picture on the web is not fetched, and stays as a link to it.
 rules.image = (tokens, index) => {
   const src = String(tokens[index]?.attrGet("src") ?? "");
+  // An embedded note is imported as a separate note, so its reference stays text.
+  if (!webUrl(src) && kindOf(src)) return escapeHtml(`![${tokens[index]?.content}](${src})`);
   if (!webUrl(src)) return `<img src="${escapeHtml(src)}">`;
   const words = escapeHtml(tokens[index]?.content || src);
   return tokens[index - 1]?.type === "link_open" ? words : `<a href="${escapeHtml(src)}">${words}</a>`;
