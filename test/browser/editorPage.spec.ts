@@ -109,6 +109,12 @@ test("pasted plain text keeps its signs, and its addresses become links that typ
   ]);
 });
 
+test("a pasted link keeps its href when its text looks like a domain", async ({ view }) => {
+  await view.open("");
+  await pasteInto(view.text, { "text/html": `See <a href="https://site.test/main/README.md">README.md</a>` });
+  expect(runsOf(await view.body())[1]).toMatchObject({ text: "README.md", href: "https://site.test/main/README.md" });
+});
+
 test("a body from a newer release shows its words, and is not rewritten by being opened", async ({ view }) => {
   await view.open(JSON.stringify({ type: "doc", content: [{ ...JSON.parse(bodyOf("safe 9137")), type: "callout" }] }));
   await expect(view.text).toHaveText("safe 9137");

@@ -1,6 +1,11 @@
 import { Refusal } from "../refusal";
 
 const LONGEST_ADDRESS = 8000;
+const WEB_URL = /^(https?:\/\/\S+|www\.[\w.:-]+([/?#]\S*)?)$/i;
+/** Chinese and Japanese sentences can follow a URL without a space. */
+const CJK_PUNCTUATION = /[，。、！？；：]/;
+/** Marks the truncated display text of a link. */
+const ELLIPSIS = /…|\.\.\.$/;
 
 function parsed(address: string, base?: string): URL | null {
   try {
@@ -19,7 +24,8 @@ export function webUrl(address: string, base?: string): string | null {
 /** The address, if `text` is one web address and nothing else. */
 export function loneUrl(text: string): string | null {
   const trimmed = text.trim();
-  return /^(https?:\/\/|www\.)\S+$/i.test(trimmed) ? webUrl(trimmed.replace(/^www\./i, "https://$&")) : null;
+  if (!WEB_URL.test(trimmed) || CJK_PUNCTUATION.test(trimmed) || ELLIPSIS.test(trimmed)) return null;
+  return webUrl(trimmed.replace(/^www\./i, "https://$&"));
 }
 
 /** The address for what a person typed, who may have left out "https://". */

@@ -1,4 +1,4 @@
-import { Extension, type Extensions } from "@tiptap/core";
+import { Extension, PasteRule, type Extensions } from "@tiptap/core";
 import { Link } from "@tiptap/extension-link";
 import { TaskItem, TaskList } from "@tiptap/extension-list";
 import { TextStyleKit } from "@tiptap/extension-text-style";
@@ -55,6 +55,24 @@ const LengthLimit = Extension.create({
   ],
 });
 
+const NoteLink = Link.extend({
+  // Text that is typed after a link is not part of it.
+  inclusive: false,
+
+  // The default rules would replace the href of a pasted link whose text looks like a URL.
+  addPasteRules() {
+    const skipLinkedText = ({ find, handler }: PasteRule): PasteRule =>
+      new PasteRule({
+        find,
+        handler: (match) => {
+          const isLinked = match.state.doc.rangeHasMark(match.range.from, match.range.to, this.type);
+          return isLinked ? undefined : handler(match);
+        },
+      });
+    return this.parent?.().map(skipLinkedText) ?? [];
+  },
+});
+
 export const extensions = (emptyTaskLabel: () => string): Extensions => [
   StarterKit.configure({
     blockquote: false,
@@ -67,8 +85,7 @@ export const extensions = (emptyTaskLabel: () => string): Extensions => [
     link: false,
     undoRedo: { depth: LIMITS.undoSteps },
   }),
-  // What is typed after a link is not part of it.
-  Link.extend({ inclusive: false }).configure({
+  NoteLink.configure({
     openOnClick: false,
     defaultProtocol: "https",
     HTMLAttributes: { target: null, rel: null },

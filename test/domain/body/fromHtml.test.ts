@@ -105,3 +105,16 @@ test("any soup of tags gives a document that the editor accepts, with every word
     { numRuns: 500 }
   );
 });
+
+test.each([
+  ["flex items are separated", `<div style="display:flex"><span>Qty 2</span><span>15.00</span></div>`, "Qty 2 15.00"],
+  ["an image of a flag emoji becomes the emoji", `Paris <img alt="🇫🇷" width="20" src="f.png">`, "Paris 🇫🇷"],
+  ["an image of a keycap emoji becomes the emoji", `Step <img alt="1️⃣" width="20" src="1.png">`, "Step 1️⃣"],
+  [
+    "rules inside a media query do not apply",
+    `<style>@media print{.a{color:red}.code{display:none}} .hint{display:none}</style><p class="code">4711</p><p class="hint">x</p>`,
+    "4711",
+  ],
+])("%s", (_name, html, expected) => {
+  expect(plainText(bodyFromHtml(html))).toBe(expected);
+});

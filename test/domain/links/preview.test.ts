@@ -71,6 +71,15 @@ test("only one web address by itself is a lone one", () => {
   }
 });
 
+test.each([
+  "https://site.test/a，明天开会",
+  "www.site.test是我们的网站",
+  "www.site.test/news/20…",
+  "https://site.test/news/20...",
+])("%s is text and not a lone URL", (text) => {
+  expect(loneUrl(text)).toBeNull();
+});
+
 test("a typed address may lack its scheme, and anything else is refused", () => {
   expect(typedUrl(" site.test:8080/a ")).toBe("https://site.test:8080/a");
   for (const typed of ["", "two words", "javascript:alert(1)", "file:///etc", "me@site.test"]) {

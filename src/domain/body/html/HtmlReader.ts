@@ -15,6 +15,9 @@ const UNSEEN = tags(
   "script style title template noscript noembed noframes iframe object svg canvas audio video select xml annotation"
 );
 
+/** A pictograph, a flag or a keycap, with its modifiers. */
+const EMOJI = /^(\p{Extended_Pictographic}|[\u{1f1e6}-\u{1f1ff}]|[\d#*]\ufe0f?\u20e3)\P{L}{0,15}$/u;
+
 /** An open element. */
 interface Scope {
   style: TextStyle;
@@ -24,6 +27,8 @@ interface Scope {
   /** In a table's row, the line at which each cell began. */
   cells?: number[];
   isBlock?: boolean;
+  /** True for a flex or grid container, whose children are laid out apart without white space between them. */
+  separatesChildren?: boolean;
   /** HTML ignores a newline that directly follows a <pre> start tag. */
   skipsLeadingNewline?: boolean;
   /** Gathers text that is not part of the note: a style sheet, a typed list marker, or what is hidden. */
@@ -49,7 +54,7 @@ export class HtmlReader implements Partial<Handler> {
   onopentag(tag: string, attributes: Attributes): void {
     this.flushText();
     if (this.outer.push(this.scope) > LIMITS.pastedDepth) throw new Refusal("editor.pasteTooDeep", { max: LIMITS.pastedDepth });
-    const { style, level, list, cells, aside } = this.scope;
+    const { style, level, list, cells, aside, separatesChildren } = this.scope;
     this.scope = { style, level, list, cells, aside, skipsLeadingNewline: tag === "pre" };
     if (aside) return;
 
@@ -62,7 +67,9 @@ export class HtmlReader implements Partial<Handler> {
     this.scope.style = styleInside(style, tag, attributes, declarations);
     this.scope.isBlock =
       css.display === "inline" ? tag === "li" : BLOCKS.has(tag) || /^(block|flex|grid|list-item)$/.test(css.display ?? "");
+    this.scope.separatesChildren = css.display === "flex" || css.display === "grid";
     if (this.scope.isBlock) this.writer.endLine(level);
+    else if (separatesChildren) this.writer.write(" ", this.pen);
     this.readStructure(tag, attributes, css);
   }
 
@@ -129,7 +136,7 @@ export class HtmlReader implements Partial<Handler> {
 
   private readPicture(attributes: Attributes): void {
     const { src, alt = "", width = "" } = attributes;
-    const isEmoji = "data-stringify-emoji" in attributes || /^\p{Extended_Pictographic}\P{L}{0,15}$/u.test(alt);
+    const isEmoji = "data-stringify-emoji" in attributes || EMOJI.test(alt);
     const isOrnament = attributes["aria-roledescription"] === "checkbox" || (parseFloat(width) <= 24 && !width.endsWith("%"));
     if (isEmoji) this.writer.write(alt, this.pen);
     else if (src && !isOrnament) this.pictures.push(src);

@@ -33,10 +33,13 @@ export class StyleSheet {
   private readonly rules = new Map<string, Declarations>();
 
   add(css: string): void {
+    let depth = 0;
     for (const rule of css.replace(/\/\*[^]*?(\*\/|$)|<!--|-->/g, "").split("}")) {
-      const [selectors = "", body = "", nested] = rule.split("{");
-      if (nested !== undefined) continue;
-      const declarations = [...new Map(parseDeclarations(body))].slice(-20);
+      const [selectors = "", ...blocks] = rule.split("{");
+      const isTopLevel = depth === 0 && blocks.length === 1;
+      depth = Math.max(0, depth + blocks.length - 1);
+      if (!isTopLevel) continue;
+      const declarations = [...new Map(parseDeclarations(blocks[0] ?? ""))].slice(-20);
       for (const written of selectors.split(",")) {
         const selector = written
           .trim()
