@@ -9,11 +9,12 @@ import type { Incoming } from "./types";
 async function read(): Promise<Incoming> {
   const image = (await hasImageAsync()) ? await getImageAsync({ format: "jpeg", jpegQuality: 0.9 }) : null;
   const text = await getStringAsync();
-  // Asked for markup that it does not hold, the clipboard gives its plain text.
   const html = await getStringAsync({ preferredFormat: StringFormat.HTML });
+  // For a clipboard without HTML, iOS returns the plain text, and Android the plain text with HTML escapes.
+  const hasMarkup = html !== text && html.includes("<");
   return {
     text,
-    html: html === text ? "" : html,
+    html: hasMarkup ? html : "",
     files: image ? [fileFromDataUri(image.data, t("editor.pastedPicture"))] : [],
   };
 }

@@ -5,7 +5,7 @@ import { clearSharedPayloads, getSharedPayloads, type SharePayload } from "expo-
 import { LIMITS } from "@/domain/limits";
 
 import type { LocalFile } from "../files/file";
-import { copyExternalFile } from "../files/externalFile";
+import { copyExternalFile, wrapWithTemporaryCopy } from "../files/externalFile";
 import { fileFromUri } from "../files/phoneFile";
 import { onEnterFront } from "../foreground";
 import type { WaitingShare } from "./types";
@@ -19,7 +19,8 @@ const isFile = ({ shareType, value }: SharePayload): boolean =>
 /** What another Android app lends cannot be read in ranges. A copy can, and it gets the name that the user knows. */
 async function readable({ value, mimeType: mime }: SharePayload, index: number): Promise<LocalFile> {
   const lent = fileFromUri(value, { mime });
-  if (!value.startsWith("content://") || lent.size > LIMITS.attachmentBytes) return lent;
+  if (!value.startsWith("content://")) return lent;
+  if (lent.size > LIMITS.attachmentBytes) return wrapWithTemporaryCopy(lent);
   const folder = new Directory(copies(), String(index));
   if (folder.exists) folder.delete();
   folder.create({ intermediates: true });

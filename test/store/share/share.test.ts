@@ -1,3 +1,4 @@
+import { truncateSync } from "node:fs";
 import { fileURLToPath } from "node:url";
 import { expect, onTestFinished, test, vi } from "vitest";
 
@@ -8,6 +9,7 @@ import { discardShare, pasteFromClipboard, receiveCopied } from "@/store/share/a
 import { selectInbox } from "@/store/share/inbox";
 import { saveShare } from "@/store/share/save";
 import { takeWaitingShares, watchShares } from "@/store/share/watch";
+import { selectImportRequest } from "@/store/transfer/slice";
 
 import { clipboard } from "../../fakes/packages/expo-clipboard";
 import { disk, File, phoneFile } from "../../fakes/packages/expo-file-system";
@@ -156,4 +158,23 @@ test.each([
 test("the link that a share opens the app by leaves the user where they are", () => {
   expect([true, false].map((initial) => redirectSystemPath({ path: "corkbell://expo-sharing", initial }))).toEqual(["/", null]);
   expect(redirectSystemPath({ path: "corkbell://note/1", initial: true })).toBe("corkbell://note/1");
+});
+
+test("plain text keeps its lines when Android's clipboard also returns it as escaped HTML", async () => {
+  const app = await newApp();
+  clipboard.content = { text: "milk\n1 < 2", html: "milk&#10;1 &lt; 2" };
+  await app.dispatch(pasteFromClipboard());
+  expect(textOf(inboxOf(app)[0])).toBe("milk\n1 < 2");
+});
+
+test("a zip over the attachment limit from an Android content provider is readable by Import", async () => {
+  const path = fileURLToPath(phoneFile("takeout.zip", "PK"));
+  truncateSync(path, LIMITS.attachmentBytes + 1);
+  disk.contentPaths.set("content://files/takeout.zip", path);
+  share(["file", "content://files/takeout.zip", "application/zip"]);
+
+  const app = await relaunch(await newApp());
+
+  const [file] = selectImportRequest(app.state()).files;
+  expect(Buffer.from(await file.read(0, 2)).toString()).toBe("PK");
 });
