@@ -2,6 +2,7 @@ import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
 
 import type { LocalFile } from "../files/file";
 import { addressOf } from "../files/platform";
+import { pausePlayer } from "./audioSession";
 import type { Player, PlayerEvents } from "./types";
 
 export async function openPlayer(file: LocalFile, { onChange, onEnd, onError }: PlayerEvents): Promise<Player> {
@@ -18,11 +19,11 @@ export async function openPlayer(file: LocalFile, { onChange, onEnd, onError }: 
   );
   return {
     play: () => player.play(),
-    pause: () => player.pause(),
+    pause: () => pausePlayer(player),
     seek: (seconds) => void player.seekTo(seconds, 0, 0).catch(onError),
     close() {
       subscription.remove();
-      player.pause();
+      pausePlayer(player);
       player.release();
       release();
     },

@@ -16,6 +16,7 @@ import { levelOfDecibels } from "@/domain/voice/levels";
 import type { LocalFile } from "../files/file";
 import { fileFromUri } from "../files/phoneFile";
 import { ensurePermission } from "../permissions";
+import { waitForSessionDeactivation } from "./audioSession";
 import type { Recording } from "./types";
 
 const OPTIONS: RecordingOptions = {
@@ -36,6 +37,7 @@ export async function eraseTrace(trace: string): Promise<void> {
 export async function startRecording(): Promise<Recording> {
   if (!(await ensurePermission(getRecordingPermissionsAsync, requestRecordingPermissionsAsync)))
     throw new Refusal("media.voice.denied");
+  await waitForSessionDeactivation();
   await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true, interruptionMode: "doNotMix" });
   const recorder = new AudioModule.AudioRecorder(OPTIONS);
   await recorder.prepareToRecordAsync(OPTIONS);

@@ -72,10 +72,18 @@ export const storeFile = (media: MediaStore, given: LocalFile, sound?: Sound): P
 export const storeBackground = (media: MediaStore, photo: LocalFile): Promise<string> =>
   checked(photo, async () => media.add(await scaledPhoto(photo, PHOTO_SIZES.background)));
 
+const MEDIA_TYPE = /^(image|audio|video)\/|^application\/pdf$/;
+
+/** The extensions of media types are known, so the ".com" of "Receipt shop.com" is not taken for one. */
+function hasFormatExtension(name: string, mime: string): boolean {
+  const extension = extensionOf(name);
+  return MEDIA_TYPE.test(mime) ? MEDIA_TYPE.test(mimeTypes.getType(extension) ?? "") : /[a-z]/.test(extension);
+}
+
 /** An attachment's file, under a name whose ending tells other apps what it is. */
 export async function fileOf(media: MediaStore, { fileKey, name, mime }: StoredFile): Promise<LocalFile> {
   const file = await media.get(fileKey);
   if (!file) throw new Refusal("media.refused.notHere", { name });
   const usual = mime === "application/octet-stream" ? null : mimeTypes.getExtension(mime);
-  return { ...file, mime, name: usual && !/[a-z]/.test(extensionOf(name)) ? `${name}.${usual}` : name };
+  return { ...file, mime, name: usual && !hasFormatExtension(name, mime) ? `${name}.${usual}` : name };
 }

@@ -1,3 +1,4 @@
+import { TimeoutError } from "es-toolkit/error";
 import { omit } from "es-toolkit/object";
 
 import type { StoredFile } from "@/domain/attachments/kinds";
@@ -55,11 +56,14 @@ export const recoverRecordings =
   async (dispatch, _getState, { library }) => {
     async function recover(trace: string, noteId: string): Promise<void> {
       const file = await (await import("@/libs/audio/recorder")).tracedRecording(trace);
-      const clip = await dispatch(storeClip(file)).catch((error: unknown) => {
-        // It is given up only if nothing that plays is left of it. After any other failure it waits for the next launch.
+      let clip: StoredFile | undefined;
+      try {
+        clip = await dispatch(storeClip(file));
+      } catch (error) {
+        // Only an unplayable file is deleted. After any other failure, the next launch retries.
         if (!(error instanceof Refusal) || error instanceof StorageFault) throw error;
-        return undefined;
-      });
+        if (error.cause instanceof TimeoutError) return;
+      }
       await dispatch(settleRecording(trace, noteId, clip));
       dispatch(noticeShown({ text: t(clip ? "media.voice.kept" : "media.voice.lost") }));
     }

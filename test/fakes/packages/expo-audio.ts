@@ -1,5 +1,6 @@
 // A clip here is the text "sound 42", with its length in seconds.
 import { writeFileSync } from "node:fs";
+import { setTimeout } from "node:timers/promises";
 import { vi } from "vitest";
 
 import { File, phoneFile } from "./expo-file-system";
@@ -33,6 +34,12 @@ class AudioRecorder {
 
 export const AudioModule = { AudioRecorder };
 
+/** On iOS the audio session is deactivated 100 ms after a player pauses, which stops a running recorder. */
+async function deactivateSession() {
+  await setTimeout(100);
+  audio.recorder?.pause();
+}
+
 export function createAudioPlayer({ uri }) {
   const listeners = new Set();
   const emit = (status) => listeners.forEach((listener) => listener(status));
@@ -47,7 +54,7 @@ export function createAudioPlayer({ uri }) {
     emit,
     addListener,
     play: vi.fn(),
-    pause: vi.fn(),
+    pause: vi.fn(() => void (audio.sessionDeactivation = deactivateSession())),
     seekTo: vi.fn(async () => {}),
     release: vi.fn(),
   });

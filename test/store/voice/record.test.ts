@@ -1,7 +1,10 @@
+import { TimeoutError } from "es-toolkit/error";
 import { expect, onTestFinished, test, vi } from "vitest";
 
 import { LIMITS } from "@/domain/limits";
+import { measureSound } from "@/libs/audio/measure";
 import { openPlayer } from "@/libs/audio/player";
+import { startRecording } from "@/libs/audio/recorder";
 import { explain } from "@/libs/i18n";
 import { attachmentFile } from "@/store/attachments/actions";
 import { attachmentsSettled } from "@/store/attachments/attach";
@@ -13,6 +16,8 @@ import { File } from "../../fakes/packages/expo-file-system";
 import { keptAwake } from "../../fakes/packages/expo-keep-awake";
 import { setAppState } from "../../fakes/packages/react-native";
 import { appWithNote, attachmentsOf, noticeOf } from "../../support/mediaApp";
+
+vi.mock("@/libs/audio/measure", { spy: true });
 
 async function recordFor(app, seconds) {
   const shown = {};
@@ -114,4 +119,37 @@ test("a saved memo plays on a phone, from where it is asked to", async () => {
 
   expect(audio.player.seekTo).toHaveBeenCalledWith(2, 0, 0);
   expect([events.onEnd.mock.calls.length, events.onError.mock.calls.length]).toEqual([1, 0]);
+});
+
+test("a memo whose name contains a period is opened with its audio extension", async () => {
+  const app = await appWithNote();
+  await (await recordFor(app, 3)).memo.save();
+  const [memo] = await attachmentsOf(app);
+  const file = await app.dispatch(attachmentFile({ ...memo, name: "Call to site.test" }));
+  expect(file.name).toBe("Call to site.test.m4a");
+});
+
+test("a recording that starts directly after playback is not stopped by the player's session deactivation", async () => {
+  const app = await appWithNote();
+  await (await recordFor(app, 3)).memo.save();
+  const events = { onChange: vi.fn(), onEnd: vi.fn(), onError: vi.fn() };
+  const player = await openPlayer(await app.dispatch(attachmentFile((await attachmentsOf(app))[0])), events);
+
+  player.close();
+  const recording = await startRecording();
+  onTestFinished(recording.stop);
+  await audio.sessionDeactivation;
+
+  expect(recording.status().interrupted).toBe(false);
+});
+
+test("an unsaved recording is kept for the next launch when measuring it times out", async () => {
+  const { app, freeSpace } = await recordOnFullDisk();
+  freeSpace();
+  vi.mocked(measureSound).mockRejectedValueOnce(new TimeoutError());
+  await (await app.restart()).dispatch(recoverRecordings());
+
+  await (await app.restart()).dispatch(recoverRecordings());
+
+  expect(await attachmentsOf(app)).toMatchObject([{ kind: "voice", durationSec: 3 }]);
 });
