@@ -3,6 +3,9 @@ import { readFileSync } from "node:fs";
 import { aBoard, anAlarm, aNote } from "../support/library";
 import { button, expect, field, test } from "./support/app";
 import { findSeriousViolations } from "./support/axe";
+import { card, holdOn } from "./support/canvas";
+import { noteText } from "./support/editor";
+import { setPasscode } from "./support/lock";
 import { leaveApp } from "./support/storage";
 import { centreOf, fingers } from "./support/touch";
 
@@ -148,8 +151,20 @@ test("bad entries are refused beside their fields and kept, and without permissi
   await expect(chips(page)).toHaveText("Tomorrow 09:00 · inactive, no permission");
 });
 
+/** Opens the canvas once an alarm of `notes[0]` is scheduled for 13:00. An earlier clock change would make it a missed one. */
+async function launchWithPendingAlarm(page, launch, notes) {
+  await launch(
+    { boards, notes, alarms: [anAlarm(notes[0].id, { start: "2027-01-07T13:00" })] },
+    { path: "/settings/reminders" }
+  );
+  await expect(page.getByText("1 notification pending")).toBeVisible();
+  await button(page, "Back").click();
+}
+
 test("an alarm rings without interrupting typing, snoozes, and opens its note", async ({ page, launch }) => {
-  await launch({ boards, notes, alarms: [anAlarm("n", { start: "2027-01-07T13:00" })] }, { path: "/note/m" });
+  await launchWithPendingAlarm(page, launch, notes);
+  await card(page, "Rent").click();
+  await expect(noteText(page)).toBeFocused();
   await field(page, "Title").click();
   await page.clock.fastForward("01:00:00");
   await expect(page.getByRole("alert")).toContainText("Dentist13:00 · Bring the form");
@@ -164,14 +179,24 @@ test("an alarm rings without interrupting typing, snoozes, and opens its note", 
 });
 
 test("a ringing alarm can be answered above an open sheet", async ({ page, launch }) => {
-  await launch({ boards, notes, alarms: [anAlarm("n", { start: "2027-01-07T13:00" })] }, { path: "/settings/reminders" });
-  await expect(page.getByText("1 notification pending")).toBeVisible();
-  await button(page, "Back").click();
+  await launchWithPendingAlarm(page, launch, notes);
   await button(page, "Canvas tools").click();
   await page.clock.fastForward("01:00:00");
   await button(page.getByRole("alert"), "Done").click();
   await expect(page.getByRole("alert")).toBeHidden();
   await expect(page.getByRole("dialog")).toBeVisible();
+});
+
+test("the banner hides an untitled note's text when the note is locked", async ({ page, launch }) => {
+  await launchWithPendingAlarm(page, launch, [aNote({ title: "", text: "Safe code 1357" })]);
+  await page.clock.fastForward("01:00:00");
+  await expect(page.getByRole("alert")).toContainText("Safe code 1357");
+
+  await button(await holdOn(page, button(page, /Safe code 1357/)), "Lock").click();
+  await setPasscode(page);
+
+  await expect(page.getByRole("alert")).toContainText("Untitled");
+  await expect(page.getByText("Safe code 1357")).toHaveCount(0);
 });
 
 test("an alarm that came while the app was closed opens its note that day, and older ones are listed as missed", async ({

@@ -6,7 +6,7 @@ import { DEFAULT_NOTE_COLOR } from "@/constants/noteColors";
 import { SPACE } from "@/constants/theme";
 import { SNOOZE_MINUTES } from "@/domain/alarms/ledger";
 import { useAction } from "@/hooks/store";
-import { t } from "@/libs/i18n";
+import { t, titleOf } from "@/libs/i18n";
 import type { Ring } from "@/libs/notifier";
 import { formatTime } from "@/libs/locale";
 import { answerRing } from "@/store/alarms/answer";
@@ -20,11 +20,16 @@ import { useWithFaces } from "../useAlarms";
 /** A reminder that rang while the app was open. `waiting` counts those behind it. */
 export function RingBanner({ ring, waiting }: { ring: Ring; waiting: number }): ReactElement {
   const act = useAction();
-  const face = useWithFaces([ring], ({ noteId }) => noteId)?.[0]?.face;
-  // The note may have been locked since it rang.
+  const ringsWithFaces = useWithFaces([ring], ({ noteId }) => noteId);
+  const face = ringsWithFaces?.[0]?.face;
+  // The note may have been locked since it rang, and `ring.title` is body text if the note has no title.
+  const loadedTitle = face?.locked ? titleOf(face) : ring.title;
+  const title = ringsWithFaces ? loadedTitle : "";
   const body = ring.noteId === null || face?.locked === false ? ring.body.replace(t("alarms.openToContinue"), "").trim() : "";
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(ring.title), [ring]);
+  useEffect(() => {
+    if (title) AccessibilityInfo.announceForAccessibility(title);
+  }, [ring, title]);
 
   return (
     <View role="alert" style={styles.banner}>
@@ -32,7 +37,7 @@ export function RingBanner({ ring, waiting }: { ring: Ring; waiting: number }): 
         <IconTile icon={BellAlertIcon} color={face?.bgValue ?? DEFAULT_NOTE_COLOR} />
         <View style={styles.words}>
           <Text variant="strong" numberOfLines={2}>
-            {ring.title}
+            {title}
           </Text>
           <Text variant="detail" tone="muted" numberOfLines={2}>
             {[formatTime(ring.at), body].filter(Boolean).join(" · ")}
