@@ -37,7 +37,8 @@ export function formatDate(date: Date | number, options: Intl.DateTimeFormatOpti
   const key = JSON.stringify(options);
   let format = formats.get(key);
   if (!format) {
-    format = new Intl.DateTimeFormat(deviceLocale(), { ...applyClockFormat(options), timeZone: "UTC" });
+    // The month grid and the repeat rules are Gregorian in every locale.
+    format = new Intl.DateTimeFormat(deviceLocale(), { ...applyClockFormat(options), calendar: "gregory", timeZone: "UTC" });
     formats.set(key, format);
   }
   // A format keeps the zone that it was made in, and the device may travel, so it is handed the wall clock as UTC.

@@ -49,3 +49,13 @@ for (const [locale, expected] of Object.entries({ "tr-TR": "%50", "ar-EG": "٥٠
     });
   });
 }
+
+test.describe("fa-IR", () => {
+  test.use({ locale: "fa-IR" });
+
+  test("dates use the Gregorian calendar, as the month grid does", async ({ page, launch }) => {
+    await page.clock.install({ time: "2027-02-10T08:00+01:00" });
+    await launch(LIBRARY, { path: "/calendar" });
+    await expect(page.getByRole("heading", { level: 2 })).toContainText("۱۰ فوریه");
+  });
+});
