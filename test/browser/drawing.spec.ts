@@ -56,7 +56,7 @@ test("every tool draws, and the drawing shows in the note, on its card and in Hi
   await button(page, "More").click();
   await button(page, "History").click();
   await page
-    .getByRole("button", { name: /\d:\d\d:\d\d/ })
+    .getByRole("button", { name: /\d:\d\d:\d\d.*1 drawing/ })
     .first()
     .click();
   await expect(page.getByRole("img", { name: "Drawing", exact: true }).locator(ink)).toBeVisible();
@@ -80,6 +80,31 @@ test("the card shows every stroke of a drawing that was made while it was covere
   await button(page, "Back").click();
   await expect(button(page, "Edit drawing")).toBeHidden();
   await expect(page.locator("path[stroke='#C22F42']")).toBeVisible();
+});
+
+test("a drawing that is reopened directly after Done shows all of its strokes", async ({ page, launch }) => {
+  await launch(LIBRARY, { path: "/note/plan" });
+  await newDrawing(page);
+  const hand = await fingers(page);
+  await drag(hand, [160, 200], [230, 260]);
+  await button(page, "Colour and width").click();
+  await choose(page, "Red");
+  await drag(hand, [160, 300], [230, 360]);
+  const editButton = await page.locator("[aria-label='Edit drawing']").elementHandle();
+
+  // The second click follows the layer's removal at once, before the note has read the saved drawing.
+  await button(page, "Done").evaluate(async (doneButton, reopenButton) => {
+    doneButton.click();
+    await new Promise((resolve) => {
+      new MutationObserver(() => doneButton.isConnected || resolve()).observe(document.body, {
+        childList: true,
+        subtree: true,
+      });
+    });
+    reopenButton.click();
+  }, editButton);
+
+  await expect(layerOf(page).locator("path[stroke='#C22F42']")).toBeVisible();
 });
 
 test("a pinch whose first finger slips draws nothing", async ({ page, launch }) => {

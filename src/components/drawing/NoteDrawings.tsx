@@ -8,7 +8,7 @@ import type { Drawing } from "@/domain/records";
 import { useAction } from "@/hooks/store";
 import { useNoteParts } from "@/hooks/useNoteParts";
 import { t } from "@/libs/i18n";
-import { removeDrawing } from "@/store/drawing/actions";
+import { readDrawing, removeDrawing } from "@/store/drawing/actions";
 
 import { IconButton } from "../ui/IconButton";
 import { Touchable } from "../ui/Touchable";
@@ -25,7 +25,11 @@ export function NoteDrawings({ noteId }: { noteId: string }): ReactElement {
     <>
       {drawings?.map((drawing) => (
         <View key={drawing.id}>
-          <Touchable aria-label={t("drawing.edit")} onPress={() => setEditing(drawing)} style={styles.frame}>
+          <Touchable
+            aria-label={t("drawing.edit")}
+            onPress={async () => setEditing(await act(readDrawing(drawing.id)))}
+            style={styles.frame}
+          >
             <DrawingPicture shapes={drawing.shapes} />
           </Touchable>
           <IconButton

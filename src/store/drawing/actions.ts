@@ -1,3 +1,4 @@
+import type { Drawing } from "@/domain/records";
 import { storeEdit } from "@/libs/database/drawings";
 import { t } from "@/libs/i18n";
 
@@ -5,6 +6,12 @@ import { commit } from "../commit";
 import { reportFailure } from "../feedback/report";
 import type { AppThunk, Watcher } from "../root";
 import { clearJournal, readJournal } from "./journal";
+
+/** Reads a drawing after all pending writes. A list's copy can lack the strokes of the last save. */
+export const readDrawing =
+  (id: string): AppThunk<Promise<Drawing | undefined>> =>
+  (_dispatch, _getState, { library }) =>
+    library.read((reader) => reader.get("drawings", id));
 
 export const removeDrawing = (id: string): AppThunk =>
   commit((tx) => tx.erase("drawings", [id]), { notice: t("drawing.removed") });
