@@ -12,6 +12,8 @@ const FADE_OVER = 240;
 /** A page that follows a sideways swipe, and gives way to the next or the one before. */
 export function Swipeable({ onTurn, children }: { onTurn: (pages: 1 | -1) => void; children: ReactNode }): ReactElement {
   const shift = useSharedValue(0);
+  // `translationX` excludes all movement up to activation, which is most of a fast swipe.
+  const startX = useSharedValue(0);
   const turn = useStableCallback(onTurn);
 
   const swipe = useMemo(
@@ -20,15 +22,17 @@ export function Swipeable({ onTurn, children }: { onTurn: (pages: 1 | -1) => voi
         .runOnJS(true)
         .activeOffsetX([-SLOP, SLOP])
         .failOffsetY([-SLOP, SLOP])
+        .onBegin(({ absoluteX }) => startX.set(absoluteX))
         .onUpdate(({ translationX }) => shift.set(translationX))
-        .onEnd(({ translationX }, completed) => {
-          const turned = completed && Math.abs(translationX) > TURN_AFTER;
-          if (turned) turn(translationX < 0 ? 1 : -1);
+        .onEnd(({ absoluteX, translationX }, completed) => {
+          const deltaX = absoluteX - startX.get();
+          const turned = completed && Math.abs(deltaX) > SLOP + TURN_AFTER;
+          if (turned) turn(deltaX < 0 ? 1 : -1);
           shift.set(
             withSequence(withTiming(turned ? -translationX : translationX, { duration: 0 }), withTiming(0, { duration: 180 }))
           );
         }),
-    [shift, turn]
+    [shift, startX, turn]
   );
   const motion = useAnimatedStyle(() => ({
     opacity: Math.max(0, 1 - Math.abs(shift.get()) / FADE_OVER),
