@@ -19,6 +19,8 @@ export const listVitestFailures = (report) =>
 export const listPlaywrightFailures = ({ specs = [], suites = [] }) => [
   ...specs
     .filter(({ ok }) => !ok)
-    .map(({ file, title, tests }) => formatFailure(file, title, tests[0].results[0].error?.stack)),
+    .map(({ file, title, tests }) =>
+      formatFailure(file, title, tests.find(({ status }) => status === "unexpected")?.results[0].errors[0]?.message)
+    ),
   ...suites.flatMap(listPlaywrightFailures),
 ];

@@ -40,7 +40,12 @@ test("saving never moves the caret, and closing the tab keeps the last keys", as
   await tab.keyboard.type("[]");
   await tab.keyboard.press("ArrowLeft");
   for (const delay of [50, 200, 400]) await tab.keyboard.type("one two three", { delay });
+  // The iframe posts each edit asynchronously. The tab closes once the last one has arrived, before its debounced save.
+  await tab.evaluate(() =>
+    addEventListener("message", ({ data }) => (window.hasLastEdit ||= String(data).includes("call dentist")))
+  );
   await tab.keyboard.type("call dentist");
+  await tab.waitForFunction(() => window.hasLastEdit);
   await tab.close();
 
   await page.goto("/note/n");

@@ -72,6 +72,7 @@ test("drops and pastes on the canvas go through the Share Sheet, and a paste in 
 
   await page.getByRole("button", { name: /parcel 4711/ }).click();
   await expect(noteText(page).locator("strong")).toHaveText("4711");
+  await expect(noteText(page)).toBeFocused();
   await field(page, "Title").click();
   await bring(page, { "text/plain": "typed" }, "paste");
 

@@ -56,7 +56,11 @@ test.describe("in a note", () => {
       Object.entries({ "low.wav": LOW, "high.wav": HIGH }).map(([name, buffer]) => ({ name, buffer, mimeType: "audio/wav" }))
     );
     const position = page.getByRole("slider", { name: "Position in high.wav" });
-    await position.click();
+    // The slider has no width until its first layout event.
+    await expect(async () => {
+      await position.click();
+      await expect(position).toHaveAttribute("aria-valuenow", /^[23]$/, { timeout: 1000 });
+    }).toPass();
     await position.press("ArrowRight");
     await expect(position).toHaveAttribute("aria-valuetext", "0:04 of 0:06");
 

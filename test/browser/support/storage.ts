@@ -1,4 +1,6 @@
 // Reads and writes the database where expo-sqlite keeps it in a browser, so that the app needs no door for tests.
+import { expect } from "@playwright/test";
+
 import { withLibraryFile } from "../../support/library";
 
 const FOLDER = "expo-sqlite";
@@ -25,12 +27,20 @@ export async function leaveApp(page, origin = new URL(page.url()).origin) {
   await page.evaluate(() => navigator.locks.request("corkbell-library", () => {}));
 }
 
+const deleteDatabase = (page) =>
+  page.evaluate(async (directoryName) => {
+    const root = await navigator.storage.getDirectory();
+    await root.getDirectoryHandle(directoryName, { create: true });
+    await root.removeEntry(directoryName, { recursive: true });
+  }, FOLDER);
+
 /** Puts a database and the device's saved state in place. The page must have left the app. */
 export async function writeStorage(page, { database, device }) {
+  // The SQLite worker can hold its file handles after the page has released the Web Lock.
+  await expect(() => deleteDatabase(page)).toPass({ timeout: 20_000 });
   await page.evaluate(
     async ([folder, base64, state]) => {
       const root = await navigator.storage.getDirectory();
-      await root.removeEntry(folder, { recursive: true }).catch(() => {});
       const pool = await root.getDirectoryHandle(folder, { create: true });
       for (const spare of "12345") await pool.getFileHandle(spare, { create: true });
       const file = await pool.getFileHandle("seed", { create: true });
