@@ -8,6 +8,7 @@ export default defineConfig({
   tsconfig: "test/tsconfig.json",
   outputDir: ".build/browser-results",
   fullyParallel: true,
+  workers: "75%",
   forbidOnly: true,
   timeout: 120_000,
   expect: { timeout: 20_000 },
