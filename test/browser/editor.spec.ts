@@ -33,6 +33,16 @@ test("a new note is typed into at once, Back keeps every key, and one left empty
   expect(await storedNotes(page)).toHaveLength(1);
 });
 
+test("the title keeps characters that are typed directly after it receives focus", async ({ page, launch }) => {
+  // The microtask types before React runs its passive effects, as queued key events do on a busy device.
+  await page.addInitScript(() => {
+    const typeTitle = () => [..."milk"].forEach((character) => document.execCommand("insertText", false, character));
+    addEventListener("focusin", ({ target }) => target.matches("textarea") && queueMicrotask(typeTitle));
+  });
+  await launch({ boards: [aBoard()], notes: [aNote({ id: "n", title: "" })] }, { path: "/note/n?new=1" });
+  await expect(page.getByRole("textbox", { name: "Title" })).toHaveValue("milk");
+});
+
 test("saving never moves the caret, and closing the tab keeps the last keys", async ({ page, context, launch }) => {
   const tab = await context.newPage();
   await launch(withNote(), { page: tab });

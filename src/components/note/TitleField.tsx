@@ -5,6 +5,7 @@ import { ON_NOTE } from "@/constants/noteColors";
 import { MAX_FONT_SCALE, SIZE, TYPE } from "@/constants/theme";
 import { LIMITS } from "@/domain/limits";
 import { useAppDispatch } from "@/hooks/store";
+import { useTypedText } from "@/hooks/useTypedText";
 import { t } from "@/libs/i18n";
 import { noticeShown } from "@/store/feedback/slice";
 
@@ -38,6 +39,9 @@ export function TitleField({ editor, autoFocus }: { editor: OpenEditor; autoFocu
     page.focus();
   }
 
+  // `useSyncExternalStore` subscribes in a passive effect. Until then a key causes no render, and React resets the input.
+  const textProps = useTypedText({ value: title, onChangeText: change });
+
   return (
     <TextInput
       multiline
@@ -47,8 +51,7 @@ export function TitleField({ editor, autoFocus }: { editor: OpenEditor; autoFocu
       placeholder={t("editor.title")}
       placeholderTextColor={ON_NOTE.muted}
       cursorColor={ON_NOTE.ink}
-      value={title}
-      onChangeText={change}
+      {...textProps}
       enterKeyHint="next"
       submitBehavior="submit"
       scrollEnabled={false}
