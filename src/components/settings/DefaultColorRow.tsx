@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { SwatchIcon } from "react-native-heroicons/outline";
 
-import { NOTE_COLORS, ON_NOTE } from "@/constants/noteColors";
+import { NOTE_COLORS, ON_NOTE, type NoteColor } from "@/constants/noteColors";
 import { useAction, useAppSelector } from "@/hooks/store";
 import { t } from "@/libs/i18n";
 import { changeSetting, selectDefaultColor } from "@/store/settings/settings";
@@ -18,6 +18,12 @@ export function DefaultColorRow(): ReactElement {
   const [open, setOpen] = useState(false);
   const label = t("settings.defaultColor");
 
+  const saveColor = (selectedColor: NoteColor): Promise<void> =>
+    act(async (dispatch) => {
+      await dispatch(changeSetting("defaultColor", selectedColor));
+      setOpen(false);
+    });
+
   return (
     <>
       <Row
@@ -31,10 +37,7 @@ export function DefaultColorRow(): ReactElement {
       {open && (
         <Sheet title={label} onClose={() => setOpen(false)}>
           <Text tone="muted">{t("settings.defaultColorHint")}</Text>
-          <ColorGrid
-            value={color}
-            onChange={(chosen) => act(changeSetting("defaultColor", chosen)).then(() => setOpen(false))}
-          />
+          <ColorGrid value={color} onChange={saveColor} />
         </Sheet>
       )}
     </>

@@ -4,7 +4,7 @@ import { DevicePhoneMobileIcon, MoonIcon, SunIcon } from "react-native-heroicons
 
 import { useAction, useAppSelector } from "@/hooks/store";
 import { t } from "@/libs/i18n";
-import { changeSetting, selectTheme, THEME_CHOICES } from "@/store/settings/settings";
+import { changeSetting, selectTheme, THEME_CHOICES, type ThemeChoice } from "@/store/settings/settings";
 
 import { ChoiceRow } from "../ui/ChoiceRow";
 import { Row } from "../ui/Row";
@@ -18,6 +18,12 @@ export function ThemeRow(): ReactElement {
   const [open, setOpen] = useState(false);
   const label = t("settings.theme");
 
+  const saveTheme = (choice: ThemeChoice): Promise<void> =>
+    act(async (dispatch) => {
+      await dispatch(changeSetting("theme", choice));
+      setOpen(false);
+    });
+
   return (
     <>
       <Row chevron icon={MoonIcon} label={label} value={t(`settings.themes.${theme}`)} onPress={() => setOpen(true)} />
@@ -30,7 +36,7 @@ export function ThemeRow(): ReactElement {
                 icon={ICONS[choice]}
                 label={t(`settings.themes.${choice}`)}
                 chosen={choice === theme}
-                onPress={() => act(changeSetting("theme", choice)).then(() => setOpen(false))}
+                onPress={() => saveTheme(choice)}
               />
             ))}
           </View>

@@ -26,4 +26,5 @@ test("a failed save is shown over the sheet that stays open", async ({ page, con
   await button(page, /^Theme/).click();
   await page.getByRole("radio", { name: "Day" }).click();
   await expect(page.getByRole("dialog").getByText("no room left")).toBeInViewport();
+  await expect(page.getByRole("radio", { name: "System" })).toBeChecked();
 });
