@@ -1,3 +1,4 @@
+import { usePathname } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { PlusIcon, Squares2X2Icon } from "react-native-heroicons/outline";
@@ -44,7 +45,9 @@ export function BoardList({ besideCanvas = false, compact = false }: Props): Rea
   const [creating, setCreating] = useState(false);
   const [menuFor, setMenuFor] = useState<Board>();
 
-  const showCanvas = (): void => (besideCanvas ? undefined : goToCanvas());
+  // The home route renders the canvas itself. A late navigation to it would close a note that was opened meanwhile.
+  const isHomeRoute = usePathname() === "/";
+  const showCanvas = (): void => (isHomeRoute ? undefined : goToCanvas());
 
   return (
     <>
