@@ -42,6 +42,8 @@ export async function deleteBoardsForever(page, names) {
     await button(page.getByRole("dialog"), "Delete").click();
   }
   await expect(getHeading(page, "No boards")).toBeVisible();
+  // The app's pending history traversal to "/" would cancel a `goto`.
+  await expect(page).toHaveURL("/");
   await page.goto("/trash");
   await button(page, "Empty Trash").click();
   await button(page, "Delete forever").click();
