@@ -1,4 +1,4 @@
-import { declarationOf, parentIdOf, refIdsOf, type Draft, type RecordKey } from "@/domain/records";
+import { isTrashed, declarationOf, parentIdOf, refIdsOf, type Draft, type RecordKey } from "@/domain/records";
 import { copyRecords } from "@/domain/records/copy";
 
 import type { Transaction } from "./transaction";
@@ -14,7 +14,7 @@ export async function copiesOf(tx: Transaction, roots: readonly RecordKey[]): Pr
   const keys = await tx.dependents(idsOf(originals));
   const held = await tx.entries(keys.filter(({ type }) => !declarationOf(type).archive));
 
-  const trashed = idsOf(held.filter(({ value }) => value && "deletedAt" in value && value.deletedAt !== null));
+  const trashed = idsOf(held.filter(isTrashed));
   const behind = new Set([...trashed, ...idsOf(await tx.dependents(trashed))]);
   const inside = new Set(idsOf([...originals, ...held]));
   const parts = held.filter(

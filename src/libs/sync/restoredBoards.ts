@@ -1,10 +1,18 @@
 // A board's tombstone is pushed after its children's, so the server can accept the children's tombstones although a
 // concurrent restore of the board wins. The device that restored the board then writes the children again.
-import { keyOf, parentIdOf, stampDevice, type Entry, type RecordKey, type Stamp, type Stamps } from "@/domain/records";
+import {
+  isTrashed,
+  keyOf,
+  parentIdOf,
+  stampDevice,
+  type Entry,
+  type RecordKey,
+  type Stamp,
+  type Stamps,
+} from "@/domain/records";
 
 import { selectJson, type Reader, type Transaction } from "../database";
 import type { RecordDocument } from "./remote";
-import { isTrashed } from "./settle";
 
 /** Maps each board that `deviceId` restored from the Trash to the stamp of that restore. */
 async function readRestoreStamps(reader: Reader, deviceId: string): Promise<Map<string, Stamp>> {

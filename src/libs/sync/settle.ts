@@ -1,6 +1,6 @@
 import { isEqual } from "es-toolkit/predicate";
 
-import { keyOf, parentIdOf, stampDevice, type Entry } from "@/domain/records";
+import { isTrashed, keyOf, parentIdOf, stampDevice, type Entry } from "@/domain/records";
 import { differInWriting, merge, type Merged } from "@/domain/sync/merge";
 
 import type { Transaction } from "../database";
@@ -19,8 +19,6 @@ interface Settled extends Merged {
   /** This device had a change of its own waiting. */
   queued: boolean;
 }
-
-export const isTrashed = ({ value }: Entry): boolean => value !== null && "deletedAt" in value && value.deletedAt !== null;
 
 const idsOf = (settled: readonly Settled[]): string[] => settled.map(({ entry }) => entry.id);
 
