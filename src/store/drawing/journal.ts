@@ -1,29 +1,64 @@
 import { isNoEdit } from "@/domain/drawing/shapes";
-import type { DrawingEdit } from "@/libs/database/drawings";
+import { storeEdit, type DrawingEdit } from "@/libs/database/drawings";
 
 import type { Services } from "../services";
 
-type KeyValues = Services["keyValues"];
-
 const KEY = "unsaved-strokes";
-/** Some hundreds of strokes, and well within what the key-value stores take. */
-const LONGEST = 500_000;
-
-export const readJournal = async (keyValues: KeyValues): Promise<DrawingEdit | null> =>
-  JSON.parse(((await keyValues.getItem(KEY)) as string | null) ?? "null") as DrawingEdit | null;
-
-export const clearJournal = (keyValues: KeyValues): Promise<void> => keyValues.removeItem(KEY) as Promise<void>;
+/** Some hundreds of strokes, and well within the key-value stores' size limits. */
+const MAX_JSON_LENGTH = 500_000;
 
 /**
- * Notes the strokes that are not in the database yet, and says whether there was room. That costs only as much as the
- * edit, and a browser writes it at once: a closing tab does not wait for the database's worker.
+ * The drawing edits that are not in the database yet, one for each drawing session. Persisting them costs only as
+ * much as the edits, and is synchronous in a browser, where a closing tab does not wait for the database's worker.
  */
-export function writeJournal(keyValues: KeyValues, edit: DrawingEdit): Promise<boolean> {
-  const text = JSON.stringify(edit);
-  if (text.length > LONGEST) return Promise.resolve(false);
-  const writing = isNoEdit(edit) ? clearJournal(keyValues) : (keyValues.setItem(KEY, text) as Promise<void>);
-  return writing.then(
-    () => true,
-    () => false
-  );
+class StrokeJournal {
+  private readonly editsBySessionId = new Map<string, DrawingEdit>();
+
+  constructor(private readonly services: Services) {}
+
+  /** Adds the edits that the previous launch persisted. */
+  async load(): Promise<void> {
+    const { keyValues, newId } = this.services;
+    const json = ((await keyValues.getItem(KEY)) as string | null) ?? "[]";
+    // Release 1.0.0 persisted a single edit.
+    const edits = [JSON.parse(json) as DrawingEdit | DrawingEdit[]].flat();
+    for (const edit of edits) this.editsBySessionId.set(newId(), edit);
+  }
+
+  /** Replaces the edit of `sessionId`. Resolves with whether the journal was persisted. */
+  setEdit(sessionId: string, edit: DrawingEdit): Promise<boolean> {
+    if (isNoEdit(edit)) this.editsBySessionId.delete(sessionId);
+    else this.editsBySessionId.set(sessionId, edit);
+    return this.persist();
+  }
+
+  /** Moves the edits into the database, oldest first. An edit whose write fails stays in the journal. */
+  async flush(): Promise<void> {
+    for (const [sessionId, edit] of [...this.editsBySessionId]) {
+      await this.services.library.write("user", (tx) => storeEdit(tx, edit));
+      if (this.editsBySessionId.get(sessionId) === edit) this.editsBySessionId.delete(sessionId);
+      await this.persist();
+    }
+  }
+
+  private async persist(): Promise<boolean> {
+    const { keyValues } = this.services;
+    const edits = [...this.editsBySessionId.values()];
+    const json = JSON.stringify(edits);
+    if (json.length > MAX_JSON_LENGTH) return false;
+    try {
+      await (edits.length > 0 ? keyValues.setItem(KEY, json) : keyValues.removeItem(KEY));
+      return true;
+    } catch {
+      return false;
+    }
+  }
+}
+
+const journals = new WeakMap<Services, StrokeJournal>();
+
+export function getStrokeJournal(services: Services): StrokeJournal {
+  const journal = journals.get(services) ?? new StrokeJournal(services);
+  journals.set(services, journal);
+  return journal;
 }

@@ -1,8 +1,7 @@
 import { expect, test, vi } from "vitest";
 
 import { readThumbnail } from "@/libs/database/drawings";
-import { recoverDrawings } from "@/store/drawing/actions";
-import { readJournal } from "@/store/drawing/journal";
+import { readDrawing, recoverDrawings } from "@/store/drawing/actions";
 import { startDrawing } from "@/store/drawing/session";
 import { timelineEntered } from "@/store/undo/slice";
 import { travel } from "@/store/undo/travel";
@@ -13,6 +12,8 @@ import { aBoard, aNote, saveRecords } from "../../support/library";
 
 const [ONE, TWO, THREE, FOUR] = [1, 2, 3, 4].map((at) => aShape([at, at, 100 * at, at]));
 const drawn = async (app) => (await app.read((reader) => reader.all("drawings"))).map(({ shapes }) => JSON.parse(shapes));
+const readJournal = (app) => app.services.keyValues.getItem("unsaved-strokes");
+const failNextWrite = (app) => vi.spyOn(app.sql, "run").mockRejectedValueOnce(new Error("database or disk is full"));
 
 async function drawingOn(shapes) {
   const drawings = shapes ? [aDrawing("note", shapes, { id: "sketch" })] : [];
@@ -42,7 +43,7 @@ test("strokes and erasures survive the app being stopped before Done", async () 
 
   const relaunched = await app.restart();
   await relaunched.dispatch(recoverDrawings());
-  expect([await drawn(relaunched), await readJournal(app.services.keyValues)]).toEqual([[[TWO, THREE]], null]);
+  expect([await drawn(relaunched), await readJournal(app)]).toEqual([[[TWO, THREE]], null]);
 });
 
 test("strokes survive a tab that closes before the database has answered", async () => {
@@ -83,15 +84,66 @@ test("a note deleted forever meanwhile gets no drawing", async () => {
   await session.keep([ONE, TWO]);
   await app.library.write("sync", (tx) => tx.erase("notes", ["note"]));
   await session.finish([ONE, TWO]);
-  expect([await drawn(app), await readJournal(app.services.keyValues)]).toEqual([[], null]);
+  expect([await drawn(app), await readJournal(app)]).toEqual([[], null]);
 });
 
 test("a save that failed is made in full by the next", async () => {
   const { app, session } = await drawingOn([ONE]);
-  vi.spyOn(app.sql, "run").mockRejectedValueOnce(new Error("database or disk is full"));
+  failNextWrite(app);
   await expect(session.finish([ONE, TWO])).rejects.toThrow("full");
   await session.finish([ONE, TWO, THREE]);
   expect(await drawn(app)).toEqual([[ONE, TWO, THREE]]);
+});
+
+test("a failed save is retried when the drawing is reopened", async () => {
+  const { app, session } = await drawingOn([ONE]);
+  failNextWrite(app);
+  await expect(session.finish([ONE, TWO])).rejects.toThrow("full");
+
+  const drawing = await app.dispatch(readDrawing("sketch"));
+  expect(JSON.parse(drawing.shapes)).toEqual([ONE, TWO]);
+});
+
+test("a drawing opens although the retry of a failed save fails", async () => {
+  const { app, session } = await drawingOn([ONE]);
+  failNextWrite(app);
+  await expect(session.finish([ONE, TWO])).rejects.toThrow("full");
+
+  failNextWrite(app);
+  const drawing = await app.dispatch(readDrawing("sketch"));
+  expect(JSON.parse(drawing.shapes)).toEqual([ONE]);
+});
+
+test("a later session does not overwrite the journal entry of a failed save", async () => {
+  const { app, session } = await drawingOn([ONE]);
+  failNextWrite(app);
+  await expect(session.finish([ONE, TWO])).rejects.toThrow("full");
+  await app.dispatch(startDrawing("note")).finish([THREE]);
+
+  const relaunched = await app.restart();
+  await relaunched.dispatch(recoverDrawings());
+  expect(await drawn(relaunched)).toEqual(expect.arrayContaining([[ONE, TWO], [THREE]]));
+});
+
+test("a later session does not overwrite the journal entry of a failed recovery", async () => {
+  const { app, session } = await drawingOn([ONE]);
+  await session.keep([ONE, TWO]);
+  const secondLaunch = await app.restart();
+  failNextWrite(secondLaunch);
+  await expect(secondLaunch.dispatch(recoverDrawings())).rejects.toThrow("full");
+  await secondLaunch.dispatch(startDrawing("note")).finish([THREE]);
+
+  const thirdLaunch = await app.restart();
+  await thirdLaunch.dispatch(recoverDrawings());
+  expect(await drawn(thirdLaunch)).toEqual(expect.arrayContaining([[ONE, TWO], [THREE]]));
+});
+
+test("a journal written by release 1.0.0 is recovered", async () => {
+  const { app } = await drawingOn([ONE]);
+  const edit = { id: "sketch", noteId: "note", added: [TWO], removed: [] };
+  await app.services.keyValues.setItem("unsaved-strokes", JSON.stringify(edit));
+  await app.dispatch(recoverDrawings());
+  expect(await drawn(app)).toEqual([[ONE, TWO]]);
 });
 
 test("a card's picture is made once, and again when the drawing changes", async () => {
