@@ -27,6 +27,11 @@ test.each([
   expect(JSON.parse(runInspect(kind, fileName, content).stdout)).toMatchObject(expected);
 });
 
+test("inspect alarm names the separator that a start time lacks", () => {
+  const { stdout } = runInspect("alarm", "alarm.json", '{ "start": "2027-01-31 09:00" }');
+  expect(stdout).toContain('start: Expected "T" between the date and the time');
+});
+
 test("inspect prints a refusal and exits with 1", () => {
   expect(runInspect("backup", "letter.zip", "not a zip")).toMatchObject({
     status: 1,

@@ -14,7 +14,7 @@ const onTheCalendar = v.check(
 
 export const scheduleFields = {
   /** Wall-clock date and time, "2027-01-31T09:00", wherever the device is. Nothing rings before it. */
-  start: v.pipe(v.string(), v.isoDateTime(), onTheCalendar),
+  start: v.pipe(v.string(), v.isoDateTime(), v.includes("T", 'Expected "T" between the date and the time'), onTheCalendar),
   repeat: v.picklist(REPEATS),
   every: wholeBetween(1, MAX_EVERY),
   /** 0 is Sunday. */
