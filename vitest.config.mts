@@ -25,9 +25,10 @@ export default defineConfig({
     hookTimeout: 120_000,
     expect: { poll: { timeout: 60_000 } },
     projects: [
-      { extends: true, test: { name: "unit", include: ["test/**/*.test.ts"], exclude: ["test/{emulator,release}/**"] } },
+      { extends: true, test: { name: "unit", include: ["test/**/*.test.ts"], exclude: ["test/{emulator,install,release}/**"] } },
       { extends: true, test: { name: "emulator", include: ["test/emulator/**/*.test.ts"] } },
       { extends: true, test: { name: "release", include: ["test/release/**/*.test.ts"] } },
+      { extends: true, test: { name: "install", include: ["test/install/**/*.test.ts"], testTimeout: 1_200_000 } },
     ],
   },
 });
