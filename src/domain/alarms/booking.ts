@@ -1,6 +1,6 @@
 import type { Alarm } from "../records";
 import { nextIn, type Cadence } from "./series";
-import { ringsOf, type Trigger } from "./trigger";
+import { repeats, ringsOf, type Trigger } from "./trigger";
 import { instantOf, wallText, weekdayOf, type Wall } from "./wall";
 
 /** One of the system's places, and the first time that it rings. */
@@ -17,6 +17,9 @@ export function bookingOf({ id, noteId }: Alarm, wall: Wall, cadence?: Cadence):
 }
 
 export const alarmIdOf = ({ id }: { id: string }): string | undefined => /^([\w.-]+)@/.exec(id)?.[1];
+
+/** Whether a repeating booking was made under another UTC offset. Android keeps such a trigger's next instant. */
+export const repeatsInAnotherZone = ({ kind, wall, at }: Booking): boolean => repeats(kind) && instantOf(wall) !== at;
 
 /** Whether the system holds this occurrence of an alarm. */
 export function isBooked(booked: readonly Booking[], alarmId: string, wall: Wall): boolean {

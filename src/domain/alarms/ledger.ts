@@ -1,6 +1,8 @@
 import { millisecondsInMinute, millisecondsInSecond } from "date-fns/constants";
+import { startOfSecond } from "date-fns/startOfSecond";
 
 import { alarmIdOf, type Booking } from "./booking";
+import type { PullProgress } from "./pulled";
 import { wallAt, type Wall } from "./wall";
 
 export const SNOOZE_MINUTES = 10;
@@ -10,7 +12,7 @@ export const TEST_ID = "test";
 const REMEMBERED_SNOOZES = 20;
 
 /** What this device remembers of its notifications between two looks at the system. */
-export interface Ledger {
+export interface Ledger extends PullProgress {
   /** What the system was last given. */
   booked: Booking[];
   /** The first occurrence that it had no place for. */
@@ -25,8 +27,6 @@ export interface Ledger {
   snoozed: string[];
   /** The time of the first reconcile. Earlier occurrences are never reported as missed. */
   createdAt: number | null;
-  /** The latest server timestamp among the alarms that have been reconciled. */
-  syncCursor: number;
 }
 
 export type Delivery = Pick<Booking, "id" | "noteId" | "at">;
@@ -40,12 +40,15 @@ export const EMPTY_LEDGER: Ledger = {
   snoozed: [],
   createdAt: null,
   syncCursor: 0,
+  deferredAlarmIds: [],
 };
 
 /** The same for all notifications of one alarm. */
 export const sourceOf = (notification: { id: string }): string => alarmIdOf(notification) ?? notification.id;
 
-function withTimer(ledger: Ledger, id: string, noteId: string | null, at: number): Ledger {
+function withTimer(ledger: Ledger, id: string, noteId: string | null, dueAt: number): Ledger {
+  // expo-notifications truncates a date trigger to whole seconds on iOS.
+  const at = startOfSecond(dueAt).getTime();
   const timer: Booking = { id, noteId, kind: "timer", at, wall: wallAt(at) };
   return { ...ledger, timers: [...ledger.timers.filter((other) => other.id !== id), timer] };
 }

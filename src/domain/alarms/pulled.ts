@@ -10,6 +10,14 @@ export interface PulledAlarm {
   changedAt: number;
 }
 
+/** Which of the pulled alarms have been reconciled. */
+export interface PullProgress {
+  /** The latest server timestamp among the alarms that have been read. */
+  syncCursor: number;
+  /** The alarms up to `syncCursor` whose note had not been pulled yet. */
+  deferredAlarmIds: string[];
+}
+
 /** Returns each series' last occurrence that was due after both `since` and the alarm's change, and by `now`. */
 export function findDueBeforePull(pulled: readonly PulledAlarm[], since: number, now: number): Booking[] {
   return pulled.flatMap(({ alarm, changedAt }) =>

@@ -1,4 +1,4 @@
-import type { PulledAlarm } from "@/domain/alarms/pulled";
+import type { PulledAlarm, PullProgress } from "@/domain/alarms/pulled";
 import type { NoteFace } from "@/domain/notes/face";
 import { stampDevice, stampTime, type Alarm, type Stamp } from "@/domain/records";
 
@@ -16,27 +16,31 @@ export function readActiveAlarms(reader: Reader): Promise<Alarm[]> {
 }
 
 /**
- * Returns the active alarms that another device changed and whose server timestamp is after `syncCursor`, and the next
- * cursor. An alarm whose note has not arrived yet does not advance the cursor.
+ * Returns the active alarms that another device changed and that have not been reconciled, and the progress after
+ * them. An alarm whose note has not arrived yet is deferred to a later call.
  */
 export async function readPulledAlarms(
   reader: Reader,
-  syncCursor: number,
+  { syncCursor, deferredAlarmIds }: PullProgress,
   deviceId: string
-): Promise<{ pulled: PulledAlarm[]; syncCursor: number }> {
-  const rows = await selectJson<{ alarm: Alarm; stamp: Stamp; syncedAt: number; isLive: number }>(
+): Promise<{ pulled: PulledAlarm[]; pullProgress: PullProgress }> {
+  const rows = await selectJson<{ alarm: Alarm; stamp: Stamp; syncedAt: number; hasNote: number; isLive: number }>(
     reader,
     `SELECT json_object('alarm', json(r.data), 'stamp', (SELECT max(value) FROM json_each(r.stamps)), 'syncedAt', b.synced_at,
-       'isLive', EXISTS (SELECT 1 FROM live_faces WHERE id = f.id)) AS json
-     FROM sync_bases b CROSS JOIN records r USING (type, id) CROSS JOIN faces f ON f.id = r.parent_id
-     WHERE b.type = 'alarms' AND b.synced_at > ?`,
-    syncCursor
+       'hasNote', f.id IS NOT NULL, 'isLive', EXISTS (SELECT 1 FROM live_faces WHERE id = f.id)) AS json
+     FROM sync_bases b CROSS JOIN records r USING (type, id) LEFT JOIN faces f ON f.id = r.parent_id
+     WHERE b.type = 'alarms' AND (b.synced_at > ? OR b.id IN (SELECT value FROM json_each(?))) AND r.data IS NOT NULL`,
+    syncCursor,
+    JSON.stringify(deferredAlarmIds)
   );
   return {
     pulled: rows
       .filter(({ alarm, stamp, isLive }) => alarm.active && isLive && stampDevice(stamp) !== deviceId)
       .map(({ alarm, stamp }) => ({ alarm, changedAt: stampTime(stamp) })),
-    syncCursor: Math.ceil(rows.reduce((latest, { syncedAt }) => Math.max(latest, syncedAt), syncCursor)),
+    pullProgress: {
+      syncCursor: Math.ceil(rows.reduce((latest, { syncedAt }) => Math.max(latest, syncedAt), syncCursor)),
+      deferredAlarmIds: rows.filter(({ hasNote }) => !hasNote).map(({ alarm }) => alarm.id),
+    },
   };
 }
 

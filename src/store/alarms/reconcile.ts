@@ -1,6 +1,6 @@
 import { isEqual } from "es-toolkit/predicate";
 
-import { alarmIdOf, type Booking } from "@/domain/alarms/booking";
+import { alarmIdOf, repeatsInAnotherZone, type Booking } from "@/domain/alarms/booking";
 import { catchUp } from "@/domain/alarms/catchUp";
 import { EMPTY_LEDGER, type Ledger } from "@/domain/alarms/ledger";
 import { planNotifications } from "@/domain/alarms/plan";
@@ -35,9 +35,9 @@ export const reconcileAlarms = (amend: (ledger: Ledger, now: number) => Ledger =
   inTurn(async (dispatch, _getState, services) => {
     const { library, notifier } = services;
     evictTimeZoneCache();
-    const { stored, alarms, pulled, syncCursor } = await library.read(async (reader) => {
-      const ledger = (await reader.deviceValue<Ledger>(LEDGER)) ?? EMPTY_LEDGER;
-      const syncState = await readPulledAlarms(reader, ledger.syncCursor, library.deviceId);
+    const { stored, alarms, pulled, pullProgress } = await library.read(async (reader) => {
+      const ledger = { ...EMPTY_LEDGER, ...(await reader.deviceValue<Ledger>(LEDGER)) };
+      const syncState = await readPulledAlarms(reader, ledger, library.deviceId);
       return { stored: ledger, alarms: await readActiveAlarms(reader), ...syncState };
     });
     const [permission, delivered, pending, droppedBefore] = await Promise.all([
@@ -51,7 +51,7 @@ export const reconcileAlarms = (amend: (ledger: Ledger, now: number) => Ledger =
     const now = services.now();
 
     const evidence = { followsZone: notifier.followsZone, pending, delivered, droppedBefore };
-    const caughtUp = catchUp({ ...stored, syncCursor }, alarms, now, evidence, pulled);
+    const caughtUp = catchUp({ ...stored, ...pullProgress }, alarms, now, evidence, pulled);
     const amended = amend(caughtUp.ledger, now);
     const plan = planNotifications(alarms, amended, now);
     const faces = await library.read((reader) =>
@@ -63,7 +63,8 @@ export const reconcileAlarms = (amend: (ledger: Ledger, now: number) => Ledger =
     const gap = canRing ? plan.gap : null;
     const wanted = canRing ? plan.bookings.filter(hasItsNote) : [];
     const messages = wanted.map((booking) => messageOf(booking, faces.get(booking.noteId), booking === gap?.after));
-    const refused = await makePending(notifier, messages, pending);
+    const otherZoneIds = stored.booked.filter(repeatsInAnotherZone).map(({ id }) => id);
+    const refused = await makePending(notifier, messages, pending, otherZoneIds);
     for (const booking of canRing ? caughtUp.overdue.filter(hasItsNote) : []) {
       // Under a repeating trigger's own id, it would take that trigger's place.
       const id = repeats(booking.kind) ? `${booking.id}!` : booking.id;

@@ -15,7 +15,8 @@ const received = new Set();
 const responded = new Set();
 
 function nextFiring({ type, repeats, date, year, month, day, weekday, hour, minute }) {
-  if (type === "date") return date;
+  // iOS truncates a date trigger to whole seconds.
+  if (type === "date") return Platform.OS === "ios" ? date - (date % 1000) : date;
   if (type === "calendar" && !repeats) return +new Date(year, month - 1, day, hour, minute);
   const today = new Date();
   for (let days = 0; ; days++) {

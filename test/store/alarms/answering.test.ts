@@ -67,6 +67,18 @@ test("Snooze with the app closed rings once more, though Android reports it agai
   expect(rungAt()).toEqual(["07T09:00", "07T09:12", "08T09:00"]);
 });
 
+test("on iOS, a snooze set between two whole seconds is listed as missed once it has rung", async () => {
+  const device = await afterRinging([atNine("a", { repeat: "daily" })]);
+  await device.launch();
+  phone.runUntil("2027-01-07T09:05:00.700");
+  phone.press("aAlarm@daily", "snooze");
+  await settled();
+
+  phone.runUntil("2027-01-07T09:15:00.050");
+  const relaunched = await device.launch();
+  expect(missed(relaunched)).toEqual(["a"]);
+});
+
 test("Done settles one occurrence and leaves the next", async () => {
   const device = await afterRinging([atNine("a", { repeat: "daily" })]);
   phone.press("aAlarm@daily", "done");

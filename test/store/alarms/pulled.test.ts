@@ -5,7 +5,7 @@ import { selectMissed } from "@/store/alarms/slice";
 
 import { inZone } from "../../support/alarms";
 import { testApp } from "../../support/app";
-import { anAlarm } from "../../support/library";
+import { anAlarm, aNote } from "../../support/library";
 import { change, connect, syncAll, twoDevices } from "../../support/sync/devices";
 
 const ALARM = anAlarm("n", { start: "2027-01-07T13:00" });
@@ -34,6 +34,23 @@ test("an alarm that is pulled after its time rings once and is listed as missed"
   await syncAndReconcile(a, b);
   expect(rings).toMatchObject([{ noteId: "n" }]);
   expect(selectMissed(b.state())).toMatchObject([{ noteId: "n" }]);
+});
+
+test("an alarm rings when its note is pulled after a more recently changed alarm", async () => {
+  const { server, a, b, rings } = await createDevices();
+  server.refuses = ({ type }) => type === "notes";
+  await change(a, (tx) => tx.save("notes", [aNote({ id: "delayed" })]));
+  await change(a, (tx) => tx.save("alarms", [anAlarm("delayed", { start: ALARM.start })]));
+  await syncAll(a);
+  await change(a, (tx) => tx.save("alarms", [anAlarm("n")]));
+  b.clock.now = AFTER_ALARM;
+  await syncAndReconcile(a, b);
+  expect(rings).toEqual([]);
+
+  server.refuses = () => false;
+  await syncAndReconcile(a, b);
+  await syncAndReconcile(a, b);
+  expect(rings).toMatchObject([{ noteId: "delayed" }]);
 });
 
 test("an occurrence from before the alarm was created does not ring", async () => {

@@ -204,6 +204,20 @@ test("of six alarms saved at once, the sixth is refused", async () => {
   expect(results.filter(Boolean)).toEqual(["A note can hold 5 alarms"]);
 });
 
+test("Android reschedules a repeating alarm in a zone that had the same offset when it was first scheduled", async () => {
+  const alarms = [anAlarm("n", { start: "2027-01-08T09:00", repeat: "daily" })];
+  const app = await (await aPhone({ os: "android", zone: "America/Denver", at: "2027-01-07T10:00", alarms })).wake();
+  await app.refresh();
+  phone.runUntil("2027-07-01T20:00Z");
+  await app.refresh();
+
+  phone.moveTo("America/Phoenix");
+  await app.refresh();
+  phone.rung = [];
+  phone.runUntil("2027-07-02T20:00Z");
+  expect(rungAt()).toEqual(["07-02T16:00"]);
+});
+
 test("a refresh evicts Hermes's 32-entry offset cache and schedules in the new time zone", async () => {
   const alarms = [anAlarm("n", { start: "2027-05-04T09:00" })];
   const app = await (await aPhone({ os: "android", at: "2027-05-03T08:00", alarms })).wake();
