@@ -37,7 +37,11 @@ function safeValue({ value }: Saved, here: Fields | null | undefined, now: numbe
 /** A change made now, and later than the file's copy whatever the clocks say. */
 function asNewEdit(saved: Saved, stored: Entry | undefined, author: Author): Entry | null {
   const draft = { type: saved.type, id: saved.id, value: safeValue(saved, stored?.value, author.now) } as Draft;
-  return stamped(draft, stored, { ...author, now: stampTime(nextStamp(saved.stamps, author)) }, true);
+  const entry = stamped(draft, stored, { ...author, now: stampTime(nextStamp(saved.stamps, author)) }, true);
+  const previousLockStamp = stored?.stamps.lock ?? saved.stamps.lock;
+  if (entry?.type !== "notes" || entry.value?.locked || !previousLockStamp) return entry;
+  // An unlocked note keeps its `lock` stamp, so that a lock which this device has not pulled yet still wins.
+  return { ...entry, stamps: { ...entry.stamps, lock: previousLockStamp } };
 }
 
 /**

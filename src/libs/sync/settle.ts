@@ -18,6 +18,8 @@ interface Settled extends Merged {
   remote: Entry;
   /** This device had a change of its own waiting. */
   queued: boolean;
+  /** The local copy is in the Trash, with a `trash` stamp that is not known to be on the server. */
+  isTrashedLocally: boolean;
 }
 
 const idsOf = (settled: readonly Settled[]): string[] => settled.map(({ entry }) => entry.id);
@@ -32,7 +34,8 @@ async function decide(tx: Transaction, arrivals: readonly Arrival[]): Promise<Se
     const local = stored.get(keyOf(remote));
     const merged =
       local && queued ? merge({ local, remote, base, baseParentId, seen: document.seen }, tx.author) : { entry: remote };
-    return [{ ...merged, local, remote, queued }];
+    const isTrashedLocally = local !== undefined && isTrashed(local) && local.stamps.trash !== base.trash;
+    return [{ ...merged, local, remote, queued, isTrashedLocally }];
   });
 }
 
@@ -75,7 +78,10 @@ export async function settle(tx: Transaction, arrivals: readonly Arrival[]): Pro
 
   const deletedThere = all.filter(({ entry, remote }) => entry.value && !remote.value);
   const deletedHere = all.filter(({ entry, local }) => entry.value && local?.value === null);
-  const recovered = idsOf([...deletedThere, ...deletedHere.filter(({ queued }) => queued)]);
+  const recovered = idsOf([
+    ...deletedThere.filter(({ isTrashedLocally }) => !isTrashedLocally),
+    ...deletedHere.filter(({ queued }) => queued),
+  ]);
   await holdOnToParts(tx, idsOf(deletedThere));
   await cancelDescendantErasures(tx, idsOf(deletedHere));
   await tx.update("notes", recovered, { deletedAt: null });

@@ -1,7 +1,9 @@
 import { describe, expect, test } from "vitest";
 
+import { deleteForever, trashNotes } from "@/store/trash/actions";
+
 import { anAlarm, aNote } from "../../support/library";
-import { allOn, attach, connect, syncAll, textOn, twoDevices, write } from "../../support/sync/devices";
+import { allOn, attach, change, connect, noteOn, syncAll, textOn, twoDevices, write } from "../../support/sync/devices";
 import { backupOf, contentsOf, device, keepVersionsOf, liveTitles, restoreOn } from "./support";
 
 const FIVE_MINUTES = 300_000;
@@ -42,6 +44,32 @@ describe.each(["merge", "replace"])("%s", (mode) => {
     const fresh = await device({}, {}, { now: a.clock.now });
     await restoreOn(fresh, bytes, mode);
     await expectOnAll(contents, await connect(fresh, server), a, b);
+  });
+
+  test("a restore before sign-in does not remove a lock that was set after the backup", async () => {
+    const { server, a } = await twoDevices();
+    const bytes = await backupOf(a);
+    a.clock.now += FIVE_MINUTES;
+    await change(a, (tx) => tx.update("notes", ["n"], { locked: true }));
+    await syncAll(a);
+
+    const fresh = await device({}, {}, { now: a.clock.now + FIVE_MINUTES });
+    await restoreOn(fresh, bytes, mode);
+    await syncAll(await connect(fresh, server), a);
+    for (const app of [a, fresh]) expect(await noteOn(app)).toMatchObject({ locked: true });
+  });
+
+  test("a restore before sign-in keeps a trashed note in the Trash, although the account has purged it", async () => {
+    const { server, a } = await twoDevices();
+    await a.dispatch(trashNotes(["n"]));
+    const bytes = await backupOf(a);
+    await a.dispatch(deleteForever(["n"]));
+    await syncAll(a);
+
+    const fresh = await device({}, {}, { now: a.clock.now + FIVE_MINUTES });
+    await restoreOn(fresh, bytes, mode);
+    await syncAll(await connect(fresh, server), a);
+    for (const app of [a, fresh]) expect(await noteOn(app)).toMatchObject({ deletedAt: expect.any(Number) });
   });
 });
 
