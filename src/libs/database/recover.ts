@@ -1,4 +1,4 @@
-import type { Note } from "@/domain/records";
+import { isTrashed, nextStamp, type Note } from "@/domain/records";
 
 import { t } from "../i18n";
 import type { Transaction } from "./transaction";
@@ -28,4 +28,15 @@ export async function rehomeNotes(tx: Transaction, noteIds: readonly string[]): 
 export async function recoverNote(tx: Transaction, note: Note): Promise<void> {
   await tx.save("notes", [{ ...note, deletedAt: null }]);
   await rehomeNotes(tx, [note.id]);
+}
+
+/**
+ * Renews the `trash` stamp of a note outside the Trash, so that it wins against a concurrent tombstone. For changes
+ * that add content without writing the note's own record.
+ */
+export async function renewTrashStamp(tx: Transaction, noteId: string): Promise<void> {
+  const entry = await tx.entry("notes", noteId);
+  if (!entry?.value || isTrashed(entry)) return;
+  const stamps = { ...entry.stamps, trash: nextStamp(entry.stamps, tx.author) };
+  await tx.put([{ ...entry, stamps }], { queue: true });
 }

@@ -1,6 +1,7 @@
 import type { StoredFile } from "@/domain/attachments/kinds";
 import { Refusal } from "@/domain/refusal";
 import type { Transaction } from "@/libs/database";
+import { renewTrashStamp } from "@/libs/database/recover";
 import type { LocalFile } from "@/libs/files/file";
 import { explain, t } from "@/libs/i18n";
 
@@ -33,6 +34,7 @@ export async function addAttachments(tx: Transaction, noteId: string, files: rea
     "attachments",
     files.map((file, index) => ({ ...file, id: tx.newId(), noteId, createdAt: first + index }))
   );
+  await renewTrashStamp(tx, noteId);
 }
 
 /** Copies files into the app. One that is refused does not hold up the others; `refusal` says why, in words. */

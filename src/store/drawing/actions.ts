@@ -1,5 +1,4 @@
 import type { Drawing } from "@/domain/records";
-import { storeEdit } from "@/libs/database/drawings";
 import { t } from "@/libs/i18n";
 
 import { commit } from "../commit";
@@ -21,13 +20,11 @@ export const removeDrawing = (id: string): AppThunk =>
   commit((tx) => tx.erase("drawings", [id]), { notice: t("drawing.removed") });
 
 /** Stores the strokes of a drawing that was open when the app was stopped. */
-export const recoverDrawings =
-  (): AppThunk =>
-  async (_dispatch, _getState, services) => {
-    const journal = getStrokeJournal(services);
-    await journal.load();
-    await journal.flush();
-  };
+export const recoverDrawings = (): AppThunk => async (_dispatch, _getState, services) => {
+  const journal = getStrokeJournal(services);
+  await journal.load();
+  await journal.flush();
+};
 
 export const watchDrawings: Watcher = (dispatch) => {
   dispatch(recoverDrawings()).catch((error: unknown) => dispatch(reportFailure(error)));

@@ -1,12 +1,15 @@
 import { millisecondsInDay as DAY } from "date-fns/constants";
 import { range } from "es-toolkit";
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 
 import { draftOf } from "@/domain/records";
+import { addAttachments } from "@/store/attachments/attach";
 import { trashBoard } from "@/store/boards/actions";
+import { startDrawing } from "@/store/drawing/session";
 import { keepPendingVersions } from "@/store/history/keep";
 import { deleteForever, restoreFromTrash, trashNotes } from "@/store/trash/actions";
 
+import { aShape } from "../../support/drawings";
 import { aBoard, aNote, anAlarm, anAttachment } from "../../support/library";
 import { allOn, change, noteOn, syncAll, textOn, textsInHistory, twoDevices, write } from "../../support/sync/devices";
 
@@ -68,6 +71,34 @@ test.each(["deleter", "writer"])("unseen text brings a note back whole and locke
     expect(await allOn(app, "attachments")).toHaveLength(1);
     expect(await textsInHistory(app)).toContain("draft");
   }
+});
+
+describe.each(["deleter", "writer"])("when the %s syncs first", (first) => {
+  /** Erases the note on device `a` while `edit` runs on the offline device `b`, then syncs both. */
+  async function editDuringDeletion(edit) {
+    const { a, b } = await twoDevices();
+    for (const app of [a, b]) app.network.setOnline(false);
+    await eraseNote(a);
+    await edit(b);
+    await syncAll(...(first === "deleter" ? [a, b] : [b, a]));
+    return [a, b];
+  }
+
+  test("a concurrent drawing restores a note that was deleted forever", async () => {
+    const apps = await editDuringDeletion((app) => app.dispatch(startDrawing("n")).finish([aShape([0, 0, 30, 9])]));
+    for (const app of apps) {
+      expect(await noteOn(app)).toMatchObject({ deletedAt: null });
+      expect(await allOn(app, "drawings")).toHaveLength(1);
+    }
+  });
+
+  test("a concurrent attachment restores a note that was deleted forever", async () => {
+    const apps = await editDuringDeletion((app) => change(app, (tx) => addAttachments(tx, "n", [anAttachment("n")])));
+    for (const app of apps) {
+      expect(await noteOn(app)).toMatchObject({ deletedAt: null });
+      expect(await allOn(app, "attachments")).toHaveLength(1);
+    }
+  });
 });
 
 test("notes written on a board that was deleted forever come back on a Recovered board, and the others stay gone", async () => {
