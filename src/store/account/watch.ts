@@ -16,7 +16,8 @@ const loseSession =
     const text = t(deleted ? "account.deletedElsewhere" : "account.signInEnded");
     dispatch(signInProblemSet(text));
     dispatch(noticeShown({ text }));
-    await dispatch(endSession("keep", { deleted }));
+    // At launch Firebase drops a deleted user without giving the reason, so no record is assumed to be on the server.
+    await dispatch(endSession("keep", { deleted: true }));
   };
 
 const checkSavedAccount = (): AppThunk => async (dispatch, getState) => {
