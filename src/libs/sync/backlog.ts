@@ -37,8 +37,8 @@ export interface HeldOnlyHere {
   changes: number;
   /** The titles of a few of the notes with unsent changes. */
   titles: string[];
-  /** The names of the files that the server lacks. */
-  files: string[];
+  /** The names of the files that the server lacks. Null stands for a file of a locked note. */
+  files: (string | null)[];
 }
 
 export async function readUnsynced(reader: Reader, fileKeysHere: readonly string[]): Promise<HeldOnlyHere> {
@@ -50,8 +50,10 @@ export async function readUnsynced(reader: Reader, fileKeysHere: readonly string
        'titles', json((SELECT json_group_array(title) FROM (
          SELECT face ->> 'title' AS title FROM faces
          WHERE id IN (SELECT iif(type = 'notes', id, parent_id) FROM outbox JOIN records USING (type, id)) LIMIT 5))),
-       'files', json((SELECT json_group_array(DISTINCT data ->> 'name') FROM refs JOIN records USING (type, id)
-         WHERE type = 'attachments' AND target IN (SELECT value FROM json_each(?) EXCEPT SELECT key FROM sync_blobs WHERE whole)))
+       'files', json((SELECT json_group_array(iif(locked, NULL, name)) FROM (
+         SELECT DISTINCT r.data ->> 'name' AS name, f.face ->> 'locked' AS locked
+         FROM refs JOIN records r USING (type, id) LEFT JOIN faces f ON f.id = r.parent_id
+         WHERE type = 'attachments' AND target IN (SELECT value FROM json_each(?) EXCEPT SELECT key FROM sync_blobs WHERE whole))))
      ) AS json`,
     JSON.stringify(fileKeysHere)
   );
