@@ -6,6 +6,7 @@ import {
   nextStamp,
   parentIdOf,
   stampDevice,
+  stampTime,
   type Author,
   type Entry,
   type Fields,
@@ -14,6 +15,9 @@ import {
   type Stamps,
 } from "../records";
 import { hasSeen, type Seen } from "./seen";
+
+/** The stamp time of a passcode that was set before its library joined the account. */
+export const BEFORE_SIGN_IN_TIME = 0;
 
 /** Two copies of a record, of which the local one has a change that is not known to be on the server. */
 export interface Copies {
@@ -62,6 +66,9 @@ function raisedAbove(winner: Entry, beaten: Entry, author: Author): Entry {
 /** A new conflict badge stands for a text that exists only as a version. */
 const raisedBadge = ({ value, changed }: Side): boolean => changed.includes("conflict") && Boolean(value?.conflictVersionId);
 
+const isReparented = ({ entry, value, changed }: Side, baseParentId: string | null): boolean =>
+  changed.includes("placement") && baseParentId !== null && parentIdOf(entry.type, value) !== baseParentId;
+
 /**
  * Whether `side` wins against a concurrent tombstone. It does after a content edit, a restore from the Trash or a backup,
  * or a move away from `baseParentId`, whose deletion may have caused the tombstone. It does not after a drag or a pin.
@@ -70,20 +77,27 @@ function outlivesDeletion(side: Side, baseParentId: string | null): boolean {
   const { entry, value, changed } = side;
   const wrote = entry.type in WRITING && changed.includes("content");
   const leftTrash = changed.includes("trash") && value?.deletedAt === null;
-  const reparented = changed.includes("placement") && baseParentId !== null && parentIdOf(entry.type, value) !== baseParentId;
+  const reparented = isReparented(side, baseParentId);
   return wrote || leftTrash || reparented || raisedBadge(side) || changed.length === Object.keys(entry.stamps).length;
 }
 
 /** The later stamp takes each group. Fields and groups that this release does not know stay as the server has them. */
-function mergeGroups(mine: Side, theirs: Side, author: Author): Merged {
+function mergeGroups(mine: Side, theirs: Side, baseParentId: string | null, author: Author): Merged {
   const [local, remote] = [mine.entry, theirs.entry];
   const isLater = (group: string): boolean => (local.stamps[group] ?? "") > (remote.stamps[group] ?? "");
   const value = { ...theirs.value };
   const stamps = { ...remote.stamps };
-  for (const [group, fields] of Object.entries(declarationOf(local.type).groups)) {
+  const { groups } = declarationOf(local.type);
+  for (const [group, fields] of Object.entries(groups)) {
     if (!isLater(group)) continue;
     Object.assign(value, pick(mine.value as Fields, fields));
     Object.assign(stamps, pick(local.stamps, [group]));
+  }
+  // `placement` holds both the board and the position, so a later drag would otherwise revert a move to another board.
+  const reparented = [mine, theirs].find((side) => isReparented(side, baseParentId));
+  if (reparented && parentIdOf(local.type, value as Fields) === baseParentId) {
+    Object.assign(value, pick(reparented.value as Fields, groups.placement ?? []));
+    stamps.placement = nextStamp(stamps, author);
   }
   if (raisedBadge(mine) && value.conflictVersionId !== mine.value?.conflictVersionId) {
     value.conflictVersionId = mine.value?.conflictVersionId;
@@ -106,7 +120,8 @@ export function merge({ local, remote, base, baseParentId, seen }: Copies, autho
   if (declarationOf(local.type).archive) return choose(false);
 
   // Signing in never replaces the account's passcode, and an account with none takes this device's.
-  const joining = Object.keys(base).length === 0 && theirs.changed.length > 0;
+  const predatesSignIn = stampTime(local.stamps.content ?? "") === BEFORE_SIGN_IN_TIME;
+  const joining = Object.keys(base).length === 0 && (predatesSignIn || theirs.changed.length > 0);
   if (joining && remote.type === "settings" && remote.id === "passcodeHash") return choose(remote.value.value === null);
-  return mergeGroups(mine, theirs, author);
+  return mergeGroups(mine, theirs, baseParentId, author);
 }

@@ -1,4 +1,5 @@
-import type { RecordKey } from "@/domain/records";
+import { nextStamp, type RecordKey } from "@/domain/records";
+import { BEFORE_SIGN_IN_TIME } from "@/domain/sync/merge";
 
 import { selectJson, type Reader, type Transaction } from "../database";
 
@@ -18,9 +19,19 @@ export async function forgetServer(tx: Transaction): Promise<void> {
   await tx.setDeviceValue(LAST_SYNC, undefined);
 }
 
+/** Stamps this device's passcode as set before the sign-in, so that `merge` prefers the account's. */
+async function backdatePasscode(tx: Transaction): Promise<void> {
+  const passcode = await tx.entry("settings", "passcodeHash");
+  if (!passcode?.value) return;
+  // A new id keeps the stamp distinct from one that this device made at an earlier sign-in.
+  const content = nextStamp({}, { deviceId: tx.newId(), now: BEFORE_SIGN_IN_TIME });
+  await tx.put([{ ...passcode, stamps: { content } }], { queue: true });
+}
+
 /** Hands the library to an account, which gets a copy of all that it holds. */
 export async function giveLibrary(tx: Transaction, uid: string): Promise<void> {
   await forgetServer(tx);
+  await backdatePasscode(tx);
   await tx.setDeviceValue(OWNER, uid);
 }
 

@@ -90,6 +90,12 @@ test("what is written while signed out is named as held only here, and is sent a
   expect(await allOn(b, "notes")).toHaveLength(2);
 });
 
+test("an unsent file of a locked note is listed without its name", async () => {
+  const app = await testApp({ records: { boards: [aBoard()], notes: [aNote({ id: "n", locked: true })] } });
+  await attach(app, Buffer.from("file"), { name: "diagnosis.pdf" });
+  expect(await app.dispatch(readHeldOnlyHere())).toMatchObject({ files: [null] });
+});
+
 test("notes kept from a deleted account are held only here, and join no other unasked", async () => {
   const { a } = await twoDevices();
   await a.dispatch(leaveAccount("keep", { deleted: true }));
@@ -111,4 +117,16 @@ test.each([
   await c.dispatch(changeSetting("passcodeHash", "changed"));
   await syncAll(c, a);
   expect(selectSetting(a.state(), "passcodeHash")).toBe("changed");
+});
+
+test.each([
+  ["keeps its passcode", "account's", "account's"],
+  ["with no passcode takes the device's", null, "device's"],
+])("at sign-in on the device that last wrote its passcode, an account %s", async (_name, value, expected) => {
+  const { server, a, b } = await twoDevices({ settings: [{ id: "passcodeHash", value }] });
+  await a.dispatch(leaveAccount("remove"));
+  a.clock.now += 60_000;
+  await a.dispatch(changeSetting("passcodeHash", "device's"));
+  await syncAll(await connect(a, server), b);
+  for (const app of [a, b]) expect(selectSetting(app.state(), "passcodeHash")).toBe(expected);
 });

@@ -8,7 +8,7 @@ import { keepPendingVersions } from "@/store/history/keep";
 import { changeSetting } from "@/store/settings/settings";
 import { addTag } from "@/store/tags/actions";
 
-import { aNote } from "../../support/library";
+import { aBoard, aNote } from "../../support/library";
 import {
   allOn,
   change,
@@ -167,4 +167,15 @@ test("one tag made on two offline devices ends as one that holds both notes", as
   await syncAll(a, b);
   expect(await a.read(readCountedTags)).toMatchObject([{ notes: 2 }]);
   expect(await b.read(readCountedTags)).toEqual(await a.read(readCountedTags));
+});
+
+test.each(["mover", "dragger"])("a move to another board wins against a later drag, when the %s syncs first", async (first) => {
+  const { a, b } = await twoDevices({ boards: [aBoard(), aBoard({ id: "work" })] });
+  for (const app of [a, b]) app.network.setOnline(false);
+  await change(a, (tx) => tx.update("notes", ["n"], { boardId: "work", x: 500 }));
+  b.clock.now += 60_000;
+  await change(b, (tx) => tx.update("notes", ["n"], { x: 9 }));
+
+  await syncAll(...(first === "mover" ? [a, b] : [b, a]));
+  for (const app of [a, b]) expect(await noteOn(app)).toMatchObject({ boardId: "work", x: 500 });
 });
