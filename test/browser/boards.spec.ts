@@ -72,6 +72,7 @@ test("holding a board and dragging it changes the order, for good", async ({ pag
 });
 
 test("deleting a board returns to the one used before it, and the Trash brings it back", async ({ page, launch }) => {
+  await page.clock.install({ time: "2027-01-07T12:00+01:00" });
   await launch({ boards }, { path: "/boards", device: { boardHistory: ["home", "garden", "work"] } });
   await choose(page, "Home", "Delete");
   await switcher(page, "Garden").click();
@@ -85,11 +86,20 @@ test("deleting a board returns to the one used before it, and the Trash brings i
 });
 
 test("deleting the only board used shows the board list, and Undo brings it back", async ({ page, launch }) => {
+  await page.clock.install({ time: "2027-01-07T12:00+01:00" });
   await launch({ boards: [aBoard()] }, { path: "/boards" });
   await choose(page, "Home", "Delete");
   await expect(page.getByRole("heading", { name: "No boards" })).toBeVisible();
   await button(page.getByRole("status"), "Undo").click();
   await expect(switcher(page, "Home")).toBeVisible();
+});
+
+test("Delete forever on a board counts its separately listed notes", async ({ page, launch }) => {
+  const deletedAt = Date.now();
+  const notes = [aNote({ boardId: "old", deletedAt }), aNote({ boardId: "old" })];
+  await launch({ boards: [...boards, aBoard({ id: "old", name: "Old", deletedAt })], notes }, { path: "/trash" });
+  await button(page, "Delete forever: Old").click();
+  await expect(page.getByRole("dialog")).toContainText("“Old” and its 2 notes will be deleted");
 });
 
 test("a note whose board is in the Trash asks where to go, and Delete forever asks first", async ({ page, launch }) => {

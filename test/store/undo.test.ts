@@ -112,3 +112,12 @@ test("a notice's Undo takes back its own deletion, whatever was done after it", 
   expect(await note(app)).toMatchObject({ deletedAt: null });
   expect(await app.read((reader) => reader.get("boards", "work"))).toMatchObject({ name: "Office" });
 });
+
+test("undo keeps a duplicate whose original was deleted forever", async () => {
+  const app = await start();
+  await app.dispatch(duplicateBoard("home"));
+  await app.dispatch(trashBoard(aBoard()));
+  await app.dispatch(deleteForever(["home"]));
+  await app.dispatch(undo);
+  expect(await app.read((reader) => reader.all("notes"))).toHaveLength(1);
+});

@@ -28,9 +28,12 @@ import { Text } from "../ui/Text";
 import { RehomeSheet } from "./RehomeSheet";
 import { TrashRow } from "./TrashRow";
 
-function whatWillGo(items: readonly TrashItem[]): string {
+function describeDeletion(items: readonly TrashItem[], allItems: readonly TrashItem[]): string {
   const [only] = items;
-  const notes = t("common.notes", { count: sumBy(items, (item) => item.notes ?? 1) });
+  const ids = new Set<string | undefined>(items.map(({ id }) => id));
+  // Erasing a board also erases its separately listed notes.
+  const erasedItems = allItems.filter(({ id, boardId }) => ids.has(id) || ids.has(boardId));
+  const notes = t("common.notes", { count: sumBy(erasedItems, (item) => item.notes ?? 1) });
   if (only && items.length === 1) return t(`trash.confirm.${only.type}`, { name: titleOf(only), notes });
   return t("trash.confirm.all", { notes, count: items.filter(({ type }) => type === "boards").length });
 }
@@ -93,7 +96,7 @@ export function TrashScreen(): ReactElement {
       {doomed && (
         <ConfirmDialog
           title={t("trash.confirm.title")}
-          message={whatWillGo(doomed)}
+          message={describeDeletion(doomed, items ?? [])}
           confirmLabel={t("trash.erase")}
           onConfirm={() => dispatch(deleteForever(doomed.map(({ id }) => id)))}
           onClose={() => setDoomed(undefined)}

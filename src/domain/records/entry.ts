@@ -30,7 +30,8 @@ export type Change<T extends RecordType = RecordType> = {
 
 export const keyOf = ({ type, id }: RecordKey): string => `${type}/${id}`;
 
-export const isTrashed = ({ value }: Entry): boolean => value !== null && "deletedAt" in value && value.deletedAt !== null;
+export const isTrashed = ({ value }: Pick<Entry, "value">): boolean =>
+  value !== null && "deletedAt" in value && value.deletedAt !== null;
 
 export const draftOf = <T extends RecordType>(type: T, value: RecordOf<T>): Draft => ({ type, id: value.id, value }) as Draft;
 

@@ -1,7 +1,9 @@
 import { createSlice, type Draft, type PayloadAction } from "@reduxjs/toolkit";
 
 import { LIMITS } from "@/domain/limits";
-import type { Change } from "@/domain/records";
+import { isTrashed, type Change } from "@/domain/records";
+
+import { committed } from "../committed";
 
 /** The editor has a timeline for the note that is open. Everything outside it shares the other. */
 export type TimelineName = "editor" | "library";
@@ -27,6 +29,9 @@ function push(steps: Draft<Step>[], step: Step): void {
   if (steps.length > LIMITS.undoSteps) steps.shift();
 }
 
+const erasesTrashedRecord = ({ before, after }: Change): boolean => after === null && isTrashed({ value: before });
+const createsNote = ({ type, before }: Change): boolean => type === "notes" && before === null;
+
 export const undoSlice = createSlice({
   name: "undo",
   initialState,
@@ -47,6 +52,12 @@ export const undoSlice = createSlice({
       if (payload.reverse) push(timeline[payload.direction === "undo" ? "redo" : "undo"], payload.reverse);
     },
   },
+  extraReducers: (builder) =>
+    builder.addCase(committed, ({ library }, { payload }) => {
+      if (!payload.changes.some(erasesTrashedRecord)) return;
+      // A duplicate can now be the only copy of its text, so undo must not erase it.
+      library.undo = library.undo.filter((step) => !step.changes?.some(createsNote));
+    }),
   selectors: {
     selectNextStep: (state, timeline: TimelineName, direction: Direction): Step | undefined =>
       state[timeline][direction].at(-1),
