@@ -1,6 +1,7 @@
 import { withContents } from "@/domain/canvas/arrange";
 import { isCard, type Item } from "@/domain/canvas/content";
-import { boundsOf, centreOf, offset, shifted, type Box } from "@/domain/canvas/geometry";
+import { boundsOf, centreOf, grown, offset, shifted, type Box } from "@/domain/canvas/geometry";
+import { FRAME_NAME } from "@/domain/canvas/hit";
 import { stackedFrom } from "@/domain/canvas/stacking";
 import { draftOf, type Draft, type RecordKey } from "@/domain/records";
 import type { Transaction } from "@/libs/database";
@@ -26,13 +27,11 @@ async function setDown(
   bounds: Box,
   boardId: string
 ): Promise<void> {
-  const spot = await roomOnBoard(
-    tx,
-    state,
-    boardId,
-    bounds,
-    boardId === state.openBoard.boardId ? centreOf(bounds) : undefined
-  );
+  // A frame contains the cards that it encloses, so overlapping frames would share their cards.
+  const frames = drafts.some(({ type }) => type === "frames") ? await tx.children("frames", [boardId]) : [];
+  const obstacles = frames.map((frame) => grown(frame, FRAME_NAME.height));
+  const centre = boardId === state.openBoard.boardId ? centreOf(bounds) : undefined;
+  const spot = await roomOnBoard(tx, state, boardId, bounds, centre, obstacles);
   const by = offset(bounds, spot);
   const stack = stackedFrom(
     spot.z,

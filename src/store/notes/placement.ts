@@ -8,13 +8,17 @@ import { readCardBoxes } from "@/libs/database/cardBoxes";
 
 import type { RootState } from "../root";
 
-/** A free place on top of a board: near `centre`, or else where this device last looked, or else by the latest card. */
+/**
+ * A position on top of a board that overlaps no card and none of `obstacles`: near `centre`, or else where this device
+ * last looked, or else by the latest card.
+ */
 export async function roomOnBoard(
   tx: Transaction,
   { openBoard, device }: RootState,
   boardId: string,
   size: Size,
-  centre?: BoardPoint
+  centre?: BoardPoint,
+  obstacles: readonly Box[] = []
 ): Promise<BoardPoint & { z: number }> {
   const isInStore = boardId === openBoard.boardId && !tx.types.has("notes");
   // Faces are derived when the transaction ends, so the notes that it has placed so far are added to them.
@@ -26,5 +30,5 @@ export async function roomOnBoard(
     : [...(await readCardBoxes(tx, boardId)), ...placed];
   const latest = maxBy(cards, ({ z }) => z);
   const near = centre ?? device.viewports[boardId] ?? (latest ? centreOf(latest) : { x: 0, y: 0 });
-  return { ...freeSpot(cards, near, size), z: aboveAll(cards) };
+  return { ...freeSpot([...cards, ...obstacles], near, size), z: aboveAll(cards) };
 }

@@ -191,3 +191,11 @@ test.each([false, true])(
     expect((await app.on("work")).notes.filter(({ title }) => title === "A")).toMatchObject(passed ? [{ locked: true }] : []);
   }
 );
+
+test("a duplicated frame does not overlap its original", async () => {
+  const app = await board();
+  const original = await app.dispatch(createFrame("Empty", { x: 3000, y: 0 }));
+  await app.dispatch(duplicateItems([original.id], ["home"]));
+  const copy = app.shown().frames.find(({ id, name }) => name === "Empty" && id !== original.id);
+  expect(overlaps(copy, original)).toBe(false);
+});
