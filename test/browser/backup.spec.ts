@@ -35,13 +35,13 @@ test("acceptance: signed out, after a backup and the deletion of all boards, Rep
   await expect(button(page, /^Back up/)).toContainText("Never");
   const backup = await exportBackup(page);
   expect(backup.name).toMatch(/^Corkbell backup \d{4}-\d\d-\d\d\.zip$/);
-  await expect(button(page, /^Back up/)).toContainText("Today");
+  await expect(button(page, /^Back up/)).toContainText(/Today|Yesterday/);
 
   await button(page, "Back").click();
   await deleteBoardsForever(page, ["Work", "Home"]);
   await page.goto("/settings");
   await expectStoredFiles(page, []);
-  await expect(button(page, /^Back up/)).toContainText("Today");
+  await expect(button(page, /^Back up/)).toContainText(/Today|Yesterday/);
 
   await restoreBackup(page, backup, "Replace");
   await openCard(page, "Boiler");

@@ -1,6 +1,6 @@
 import { aConnector, aFrame, checklist } from "../support/canvas";
 import { aBoard, aNote } from "../support/library";
-import { button, expect, field, test } from "./support/app";
+import { button, expect, field, test, waitForBackNavigation } from "./support/app";
 import { findSeriousViolations } from "./support/axe";
 import { canvas, card, cornerOf, dragFinger, expectCorner, holdOn, lookingAt, zoomReadout } from "./support/canvas";
 import { readStored } from "./support/storage";
@@ -26,6 +26,7 @@ test("acceptance: a new board is empty and shows the + hint; a note written and 
   await expect(field(page, "Title")).toBeFocused();
   await page.keyboard.type("Big idea");
   await button(page, "Back").click();
+  await waitForBackNavigation(page);
   await expect(page.getByText("Press + to add your first note.")).toBeHidden();
 
   const idea = card(page, "Big idea");

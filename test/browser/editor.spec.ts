@@ -4,7 +4,7 @@ import { parseBody } from "@/domain/body/document";
 
 import { outlineOf, runsOf } from "../support/bodies";
 import { aBoard, aNote } from "../support/library";
-import { button, expect, field, test } from "./support/app";
+import { button, expect, field, test, waitForBackNavigation } from "./support/app";
 import { card, insert, noteText, openCard, paste } from "./support/editor";
 import { leaveApp, readStored } from "./support/storage";
 
@@ -27,6 +27,7 @@ test("a new note is typed into at once, Back keeps every key, and one left empty
   await expect(noteText(page)).toBeFocused();
   await page.keyboard.type("call dentist");
   await button(page, "Back").dispatchEvent("click");
+  await waitForBackNavigation(page);
 
   await expect(card(page, "Teeth")).toHaveAccessibleName(/call dentist/);
   await expect(page.frameLocator('iframe[title="Note text"]').locator(".tiptap")).toHaveText("");

@@ -1,5 +1,5 @@
 import { aBoard, anAlarm, anAttachment, aNote } from "../support/library";
-import { button, expect, test } from "./support/app";
+import { button, expect, test, waitForBackNavigation } from "./support/app";
 import { card, holdOn } from "./support/canvas";
 import { noteText } from "./support/editor";
 import { gate, passcodeSettings, setPasscode, tapCode } from "./support/lock";
@@ -113,6 +113,7 @@ test("a locked note's words are on no screen and in no notification, and every r
     await expect(gate(page)).toBeVisible();
     await expectNoMarker(page);
     await button(page.getByRole("dialog"), "Back").click();
+    await waitForBackNavigation(page);
   }
 
   await expectGateBehind();

@@ -6,6 +6,7 @@ test("the web build can be installed, and starts with no network", async ({ page
   await page.goto("/");
   await field(page, "Board name").fill("Ideas");
   await button(page, "Create board").click();
+  await expect(button(page, "Ideas, switch board")).toBeVisible();
   await page.waitForFunction(() => navigator.serviceWorker.controller, null, { timeout: 90_000 });
 
   const { installabilityErrors } = await (await context.newCDPSession(page)).send("Page.getInstallabilityErrors");

@@ -1,7 +1,7 @@
 import { anotherCode, withCode } from "../../support/codes";
 import { aBoard, aNote } from "../../support/library";
 import { expect, newAddress, openAccount, sendAndTypeCode, signIn, signOut, test } from "../support/account";
-import { button, field } from "../support/app";
+import { button, field, waitForBackNavigation } from "../support/app";
 
 const board = aBoard({ name: "Home" });
 const library = { boards: [board], notes: [aNote({ boardId: board.id, title: "Oat milk" })] };
@@ -27,6 +27,7 @@ test("signs in from the first run by text message, past a typo and a wrong code,
   await expect(page.getByText("Earlier ones no longer work")).toBeVisible();
   await field(page, "Code").fill(`${again.code} is your Corkbell code. It works once, for 10 minutes.`);
   await expect(firstRun(page)).toBeVisible();
+  await waitForBackNavigation(page);
 
   await page.goto("/settings");
   await expect(page.getByRole("button", { name: /Everything is synced.*\+447700900777/ })).toBeVisible();
@@ -56,6 +57,7 @@ test("sign-out names what is only here, and another account gets the notes only 
   await expect(page.getByRole("dialog").getByRole("alert")).toContainText(/not synced yet.*Oat milk/);
   await button(page.getByRole("dialog"), "Sign out").click();
   await expect(page.getByRole("button", { name: /^Sign in to sync/ })).toBeVisible();
+  await waitForBackNavigation(page);
   await page.unrouteAll();
 
   const second = newAddress();

@@ -1,7 +1,7 @@
 import { EMULATED_CLOUD } from "../../../dev/cloud";
 import { aBoard, aNote } from "../../support/library";
 import { expect, newAddress, openAccount, signIn, syncMark, test } from "../support/account";
-import { button } from "../support/app";
+import { button, waitForBackNavigation } from "../support/app";
 import { noteText, openCard } from "../support/editor";
 
 const { auth, firestore, functions } = EMULATED_CLOUD.emulators;
@@ -27,6 +27,7 @@ test("signed in, the app contacts no host but its own and its Firebase project, 
   await openCard(page, "Shopping");
   await noteText(page).fill("milk");
   await button(page, "Back").click();
+  await waitForBackNavigation(page);
   await expect(syncMark(page, "Offline")).toBeVisible();
   await page.reload();
   await expect(syncMark(page, "Offline")).toBeVisible();

@@ -1,5 +1,5 @@
 import { newAddress, withCode } from "../../support/codes";
-import { test as base, button, field, expect as soon } from "./app";
+import { test as base, button, field, expect as soon, waitForBackNavigation } from "./app";
 
 export { newAddress };
 
@@ -58,5 +58,7 @@ export async function signOut(page, notes) {
   await page.getByRole("radio", { name: `${notes} my notes` }).click();
   await page.getByRole("dialog").getByRole("button", { name: "Sign out" }).click();
   await expect(page.getByRole("button", { name: "Sign in to sync" })).toBeVisible();
+  await waitForBackNavigation(page);
   await button(page, "Back").click();
+  await waitForBackNavigation(page, 2);
 }

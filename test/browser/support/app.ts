@@ -41,3 +41,13 @@ export const test = base.extend({
 
 export const button = (scope, name) => scope.getByRole("button", { name, exact: true });
 export const field = (scope, name) => scope.getByRole("textbox", { name, exact: true });
+
+/**
+ * Waits until the app has gone back `entryCount` history entries. The router renders the previous screen before the
+ * traversal completes, and a pending traversal cancels a `goto` or `reload`.
+ */
+export const waitForBackNavigation = (page, entryCount = 1) =>
+  page.waitForFunction((count) => {
+    const { navigation } = window;
+    return navigation.currentEntry.index + count < navigation.entries().length;
+  }, entryCount);

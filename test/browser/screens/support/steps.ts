@@ -25,7 +25,10 @@ export const startWithBoard =
     await page.goto(path);
   };
 
-export const startNewInstall = ({ page }) => page.goto("/");
+export async function startNewInstall({ page }) {
+  await page.clock.install({ time: SHOWCASE_TIME });
+  await page.goto("/");
+}
 
 export async function damageDatabase({ page }) {
   await leaveApp(page);
