@@ -16,8 +16,7 @@ const loseSession =
     const text = t(deleted ? "account.deletedElsewhere" : "account.signInEnded");
     dispatch(signInProblemSet(text));
     dispatch(noticeShown({ text }));
-    // At launch Firebase drops a deleted user without giving the reason, so no record is assumed to be on the server.
-    await dispatch(endSession("keep", { deleted: true }));
+    await dispatch(endSession("keep", { deleted }));
   };
 
 const checkSavedAccount = (): AppThunk => async (dispatch, getState) => {
