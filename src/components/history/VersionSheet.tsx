@@ -35,7 +35,7 @@ export function VersionSheet({ noteId, version, lostConflict, onClose }: Props):
   );
   const dispatch = useAppDispatch();
   const act = useAction();
-  const { submit, busy, error } = useSubmit(() => dispatch(restoreVersion(id)).then(onClose));
+  const { submit, busy, error } = useSubmit(() => dispatch(restoreVersion(id, { keepAddedParts: lostConflict })).then(onClose));
   const maxHeight = useWindowDimensions().height / 2;
   const shown = Boolean(bundle);
 

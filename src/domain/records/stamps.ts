@@ -6,6 +6,9 @@ export type Stamps = Record<string, Stamp>;
 
 export const ERASED = "erased";
 
+/** An optional stamp of a note, with no fields: when content outside its text was last added to it. */
+export const PARTS = "parts";
+
 export interface Author {
   deviceId: string;
   now: number;

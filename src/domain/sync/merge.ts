@@ -5,6 +5,7 @@ import {
   declarationOf,
   nextStamp,
   parentIdOf,
+  PARTS,
   stampDevice,
   stampTime,
   type Author,
@@ -75,7 +76,7 @@ const isReparented = ({ entry, value, changed }: Side, baseParentId: string | nu
  */
 function outlivesDeletion(side: Side, baseParentId: string | null): boolean {
   const { entry, value, changed } = side;
-  const wrote = entry.type in WRITING && changed.includes("content");
+  const wrote = entry.type in WRITING && (changed.includes("content") || changed.includes(PARTS));
   const leftTrash = changed.includes("trash") && value?.deletedAt === null;
   const reparented = isReparented(side, baseParentId);
   return wrote || leftTrash || reparented || raisedBadge(side) || changed.length === Object.keys(entry.stamps).length;
@@ -93,6 +94,7 @@ function mergeGroups(mine: Side, theirs: Side, baseParentId: string | null, auth
     Object.assign(value, pick(mine.value as Fields, fields));
     Object.assign(stamps, pick(local.stamps, [group]));
   }
+  if (isLater(PARTS)) Object.assign(stamps, pick(local.stamps, [PARTS]));
   // `placement` holds both the board and the position, so a later drag would otherwise revert a move to another board.
   const reparented = [mine, theirs].find((side) => isReparented(side, baseParentId));
   if (reparented && parentIdOf(local.type, value as Fields) === baseParentId) {

@@ -2,7 +2,7 @@ import { pictureOf, type Picture } from "@/domain/drawing/picture";
 import { isNoEdit, parseShapes, withEdit, type ShapesEdit } from "@/domain/drawing/shapes";
 
 import type { Reader } from "./reader";
-import { renewTrashStamp } from "./recover";
+import { renewPartsStamp } from "./recover";
 import type { Transaction } from "./transaction";
 
 export interface DrawingEdit extends ShapesEdit {
@@ -19,7 +19,7 @@ export async function storeEdit(tx: Transaction, edit: DrawingEdit): Promise<voi
   const drawing = (await tx.get("drawings", id)) ?? { id, noteId, shapes: "[]", createdAt: tx.now };
   const shapes = withEdit(drawing.shapes, edit);
   await (shapes ? tx.save("drawings", [{ ...drawing, shapes }]) : tx.erase("drawings", [id]));
-  if (edit.added.length > 0) await renewTrashStamp(tx, noteId);
+  if (edit.added.length > 0) await renewPartsStamp(tx, [noteId]);
 }
 
 const thumbnails = new Map<string, { stamps: string; picture: Picture }>();

@@ -1,4 +1,4 @@
-import { isTrashed, nextStamp, type Note } from "@/domain/records";
+import { nextStamp, PARTS, type Note } from "@/domain/records";
 
 import { t } from "../i18n";
 import type { Transaction } from "./transaction";
@@ -30,13 +30,11 @@ export async function recoverNote(tx: Transaction, note: Note): Promise<void> {
   await rehomeNotes(tx, [note.id]);
 }
 
-/**
- * Renews the `trash` stamp of a note outside the Trash, so that it wins against a concurrent tombstone. For changes
- * that add content without writing the note's own record.
- */
-export async function renewTrashStamp(tx: Transaction, noteId: string): Promise<void> {
-  const entry = await tx.entry("notes", noteId);
-  if (!entry?.value || isTrashed(entry)) return;
-  const stamps = { ...entry.stamps, trash: nextStamp(entry.stamps, tx.author) };
-  await tx.put([{ ...entry, stamps }], { queue: true });
+/** Renews each note's `PARTS` stamp, so that the note and its new content win against a concurrent tombstone. */
+export async function renewPartsStamp(tx: Transaction, noteIds: readonly string[]): Promise<void> {
+  const entries = await tx.entries(noteIds.map((id) => ({ type: "notes", id })));
+  const renewed = entries
+    .filter(({ value }) => value !== null)
+    .map((entry) => ({ ...entry, stamps: { ...entry.stamps, [PARTS]: nextStamp(entry.stamps, tx.author) } }));
+  await tx.put(renewed, { queue: true });
 }

@@ -1,3 +1,4 @@
+import { partition } from "es-toolkit/array";
 import { isEqual } from "es-toolkit/predicate";
 
 import { isTrashed, keyOf, parentIdOf, stampDevice, type Entry } from "@/domain/records";
@@ -5,6 +6,7 @@ import { differInWriting, merge, type Merged } from "@/domain/sync/merge";
 
 import type { Transaction } from "../database";
 import { keepLosingCopy, keepVersions } from "../database/history";
+import { renewPartsStamp } from "../database/recover";
 import { readQueuedErasures, readStandings, removeFrom, wantAgain } from "./ledger";
 import type { RecordDocument } from "./remote";
 
@@ -18,8 +20,8 @@ interface Settled extends Merged {
   remote: Entry;
   /** This device had a change of its own waiting. */
   queued: boolean;
-  /** The local copy is in the Trash, with a `trash` stamp that is not known to be on the server. */
-  isTrashedLocally: boolean;
+  /** The copy that is not a tombstone was moved to the Trash after the base. */
+  isTrashedSinceBase: boolean;
 }
 
 const idsOf = (settled: readonly Settled[]): string[] => settled.map(({ entry }) => entry.id);
@@ -34,8 +36,9 @@ async function decide(tx: Transaction, arrivals: readonly Arrival[]): Promise<Se
     const local = stored.get(keyOf(remote));
     const merged =
       local && queued ? merge({ local, remote, base, baseParentId, seen: document.seen }, tx.author) : { entry: remote };
-    const isTrashedLocally = local !== undefined && isTrashed(local) && local.stamps.trash !== base.trash;
-    return [{ ...merged, local, remote, queued, isTrashedLocally }];
+    const survivor = remote.value ? remote : local;
+    const isTrashedSinceBase = survivor !== undefined && isTrashed(survivor) && survivor.stamps.trash !== base.trash;
+    return [{ ...merged, local, remote, queued, isTrashedSinceBase }];
   });
 }
 
@@ -43,7 +46,11 @@ async function decide(tx: Transaction, arrivals: readonly Arrival[]): Promise<Se
 async function holdOnToParts(tx: Transaction, ids: readonly string[]): Promise<void> {
   const held = await tx.entries(await tx.dependents(ids));
   const retained = held.filter((entry) => !isTrashed(entry));
-  await tx.apply(retained, { fresh: true });
+  // A note's other stamps stay, or this copy would overwrite a later edit, move or lock.
+  const [notes, others] = partition(retained, ({ type }) => type === "notes");
+  const noteIds = notes.map(({ id }) => id);
+  await renewPartsStamp(tx, noteIds);
+  await tx.apply(others, { fresh: true });
 }
 
 /** Drops the queued tombstones of the descendants of `revivedIds`, and marks those records to be fetched again. */
@@ -78,10 +85,8 @@ export async function settle(tx: Transaction, arrivals: readonly Arrival[]): Pro
 
   const deletedThere = all.filter(({ entry, remote }) => entry.value && !remote.value);
   const deletedHere = all.filter(({ entry, local }) => entry.value && local?.value === null);
-  const recovered = idsOf([
-    ...deletedThere.filter(({ isTrashedLocally }) => !isTrashedLocally),
-    ...deletedHere.filter(({ queued }) => queued),
-  ]);
+  const survivors = [...deletedThere, ...deletedHere.filter(({ queued }) => queued)];
+  const recovered = idsOf(survivors.filter(({ isTrashedSinceBase }) => !isTrashedSinceBase));
   await holdOnToParts(tx, idsOf(deletedThere));
   await cancelDescendantErasures(tx, idsOf(deletedHere));
   await tx.update("notes", recovered, { deletedAt: null });

@@ -1,11 +1,12 @@
 import type { StoredFile } from "@/domain/attachments/kinds";
 import { Refusal } from "@/domain/refusal";
 import type { Transaction } from "@/libs/database";
-import { renewTrashStamp } from "@/libs/database/recover";
+import { renewPartsStamp } from "@/libs/database/recover";
 import type { LocalFile } from "@/libs/files/file";
 import { explain, t } from "@/libs/i18n";
 
 import { commit } from "../commit";
+import { selectTimelineForNote } from "../editor/stage";
 import { noticeShown } from "../feedback/slice";
 import type { AppThunk } from "../root";
 import { attachingDone, attachingShown } from "./slice";
@@ -34,7 +35,7 @@ export async function addAttachments(tx: Transaction, noteId: string, files: rea
     "attachments",
     files.map((file, index) => ({ ...file, id: tx.newId(), noteId, createdAt: first + index }))
   );
-  await renewTrashStamp(tx, noteId);
+  await renewPartsStamp(tx, [noteId]);
 }
 
 /** Copies files into the app. One that is refused does not hold up the others; `refusal` says why, in words. */
@@ -61,13 +62,14 @@ export const storeFiles =
 
 export const attachFiles =
   (noteId: string, files: readonly LocalFile[] | Promise<readonly LocalFile[]>): AppThunk =>
-  (dispatch, _getState, { newId }) => {
+  (dispatch, getState, { newId }) => {
     const id = newId();
     async function attach(): Promise<void> {
       const { stored, refusal } = await dispatch(
         storeFiles(await files, (name) => dispatch(attachingShown({ id, noteId, name })))
       );
-      await dispatch(commit((tx) => addAttachments(tx, noteId, stored)));
+      const timeline = selectTimelineForNote(getState(), noteId);
+      await dispatch(commit((tx) => addAttachments(tx, noteId, stored), { timeline }));
       if (refusal) dispatch(noticeShown({ text: refusal }));
     }
     return expectAttachment(noteId, attach()).finally(() => dispatch(attachingDone(id)));

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction, type WithSlice } from "@reduxjs/toolkit";
 
-import { rootReducer, type AppThunk } from "../root";
+import { rootReducer, type AppThunk, type RootState } from "../root";
+import type { TimelineName } from "../undo/slice";
 
 /** The note that a route has asked the editor to show. */
 export interface Stage {
@@ -32,6 +33,12 @@ declare module "../root" {
 
 export const { noteStaged, noteCovered, noteLeft } = slice.actions;
 export const { selectStage } = slice.injectInto(rootReducer).selectors;
+
+/** The undo timeline for a slow change to `noteId`, during which the editor may have opened another note. */
+export function selectTimelineForNote(state: RootState, noteId: string): TimelineName {
+  const openNoteId = selectStage(state).noteId;
+  return openNoteId !== null && openNoteId !== noteId ? "library" : state.undo.active;
+}
 
 /** Has the editor read a card's note while its route is still on the way. A locked note waits for its gate. */
 export const expectNote =

@@ -1,4 +1,4 @@
-import { restored } from "@/domain/history/restore";
+import { restored, type RestoreOptions } from "@/domain/history/restore";
 import { Refusal } from "@/domain/refusal";
 import { keepVersions } from "@/libs/database/history";
 import { readVersion } from "@/libs/database/versions";
@@ -20,7 +20,7 @@ export const completeHistory =
 
 /** Makes a version the note's current content, which is then listed as a new version. */
 export const restoreVersion =
-  (versionId: string): AppThunk =>
+  (versionId: string, options?: RestoreOptions): AppThunk =>
   async (dispatch) => {
     await dispatch(
       commit(
@@ -33,7 +33,7 @@ export const restoreVersion =
           const goneTags = await tx.erasedAmong(version.noteTags.map(({ tagId }) => tagId));
           const noteTags = version.noteTags.filter(({ tagId }) => !goneTags.includes(tagId));
           await keepVersions(tx, [current.note.id]);
-          await tx.apply(restored(current, { ...version, noteTags }, tx.now));
+          await tx.apply(restored(current, { ...version, noteTags }, tx.now, options));
         },
         { notice: t("history.restored") }
       )

@@ -1,6 +1,7 @@
 import { typedUrl } from "@/domain/links/address";
 import type { LinkCard } from "@/domain/records";
 import type { Transaction } from "@/libs/database";
+import { renewPartsStamp } from "@/libs/database/recover";
 import { fileFromBytes } from "@/libs/files/file";
 import { t } from "@/libs/i18n";
 
@@ -8,8 +9,17 @@ import { commit } from "../commit";
 import type { AppThunk } from "../root";
 
 /** Stores a link, which shows as a plain one until `fillLinkCard` has found its preview. */
-export const createLinkCard = (tx: Transaction, noteId: string, address: string): Promise<LinkCard> =>
-  tx.create("linkCards", { noteId, url: typedUrl(address), title: null, imageKey: null, siteName: null, createdAt: tx.now });
+export async function createLinkCard(tx: Transaction, noteId: string, address: string): Promise<LinkCard> {
+  await renewPartsStamp(tx, [noteId]);
+  return tx.create("linkCards", {
+    noteId,
+    url: typedUrl(address),
+    title: null,
+    imageKey: null,
+    siteName: null,
+    createdAt: tx.now,
+  });
+}
 
 /** Fetches a card's preview and keeps it for offline use. It says whether there was one, and never rejects. */
 export const fillLinkCard =

@@ -10,6 +10,7 @@ import { t } from "@/libs/i18n";
 
 import { addAttachments, expectAttachment } from "../attachments/attach";
 import { commit } from "../commit";
+import { selectTimelineForNote } from "../editor/stage";
 import { noticeShown } from "../feedback/slice";
 import { createNote } from "../notes/actions";
 import type { AppThunk } from "../root";
@@ -34,13 +35,16 @@ export async function addClip(tx: Transaction, noteId: string, clip: StoredFile,
 /** Closes a recording's account in one transaction, so that it is never saved twice. Without a clip it is dropped. */
 export const settleRecording =
   (trace: string, noteId: string, clip?: StoredFile): AppThunk =>
-  async (dispatch, _getState, { library }) => {
+  async (dispatch, getState, { library }) => {
     const note = clip && ((await library.read((reader) => reader.get("notes", noteId))) ?? (await dispatch(createNote())));
     await dispatch(
-      commit(async (tx) => {
-        if (note) await addClip(tx, note.id, clip, "voice");
-        await tx.setDeviceValue(UNSAVED, omit(await readUnsaved(tx), [trace]));
-      })
+      commit(
+        async (tx) => {
+          if (note) await addClip(tx, note.id, clip, "voice");
+          await tx.setDeviceValue(UNSAVED, omit(await readUnsaved(tx), [trace]));
+        },
+        { timeline: selectTimelineForNote(getState(), noteId) }
+      )
     );
     await (await import("@/libs/audio/recorder")).eraseTrace(trace).catch(console.warn);
   };

@@ -2,7 +2,7 @@ import { describe, expect, test } from "vitest";
 
 import { deleteForever, trashNotes } from "@/store/trash/actions";
 
-import { anAlarm, aNote } from "../../support/library";
+import { aBoard, anAlarm, aNote } from "../../support/library";
 import { allOn, attach, change, connect, noteOn, syncAll, textOn, twoDevices, write } from "../../support/sync/devices";
 import { backupOf, contentsOf, device, keepVersionsOf, liveTitles, restoreOn } from "./support";
 
@@ -51,6 +51,21 @@ describe.each(["merge", "replace"])("%s", (mode) => {
     const bytes = await backupOf(a);
     a.clock.now += FIVE_MINUTES;
     await change(a, (tx) => tx.update("notes", ["n"], { locked: true }));
+    await syncAll(a);
+
+    const fresh = await device({}, {}, { now: a.clock.now + FIVE_MINUTES });
+    await restoreOn(fresh, bytes, mode);
+    await syncAll(await connect(fresh, server), a);
+    for (const app of [a, fresh]) expect(await noteOn(app)).toMatchObject({ locked: true });
+  });
+
+  test("a restore before sign-in keeps the lock of a note whose previous board was erased", async () => {
+    const boards = [aBoard(), aBoard({ id: "work" })];
+    const { server, a } = await twoDevices({ boards, notes: [aNote({ id: "n" }), aNote()] });
+    const bytes = await backupOf(a);
+    a.clock.now += FIVE_MINUTES;
+    await change(a, (tx) => tx.update("notes", ["n"], { boardId: "work", locked: true }));
+    await change(a, (tx) => tx.erase("boards", ["home"]));
     await syncAll(a);
 
     const fresh = await device({}, {}, { now: a.clock.now + FIVE_MINUTES });

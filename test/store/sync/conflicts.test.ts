@@ -3,7 +3,7 @@ import { expect, test } from "vitest";
 
 import { readCountedTags } from "@/libs/database/tags";
 import { readVersionSummary } from "@/libs/database/versions";
-import { versionSeen } from "@/store/history/actions";
+import { restoreVersion, versionSeen } from "@/store/history/actions";
 import { keepPendingVersions } from "@/store/history/keep";
 import { changeSetting } from "@/store/settings/settings";
 import { addTag } from "@/store/tags/actions";
@@ -11,6 +11,7 @@ import { addTag } from "@/store/tags/actions";
 import { aBoard, aNote } from "../../support/library";
 import {
   allOn,
+  attach,
   change,
   historyOn,
   noteOn,
@@ -178,4 +179,19 @@ test.each(["mover", "dragger"])("a move to another board wins against a later dr
 
   await syncAll(...(first === "mover" ? [a, b] : [b, a]));
   for (const app of [a, b]) expect(await noteOn(app)).toMatchObject({ boardId: "work", x: 500 });
+});
+
+test("restoring the losing copy keeps the file that was added with it", async () => {
+  const { a, b } = await twoDevices();
+  b.network.setOnline(false);
+  await write(a, "see the file");
+  await attach(a, Buffer.from("file"));
+  await syncAll(a);
+  b.clock.now += 60_000;
+  await write(b, "later");
+  await syncAll(b, a);
+
+  await b.dispatch(restoreVersion((await noteOn(b)).conflictVersionId, { keepAddedParts: true }));
+  expect(await textOn(b)).toBe("see the file");
+  expect(await allOn(b, "attachments")).toHaveLength(1);
 });

@@ -6,7 +6,9 @@ import { draftOf } from "@/domain/records";
 import { addAttachments } from "@/store/attachments/attach";
 import { trashBoard } from "@/store/boards/actions";
 import { startDrawing } from "@/store/drawing/session";
+import { setBackground } from "@/store/editor/actions";
 import { keepPendingVersions } from "@/store/history/keep";
+import { createLinkCard } from "@/store/links/actions";
 import { deleteForever, restoreFromTrash, trashNotes } from "@/store/trash/actions";
 
 import { aShape } from "../../support/drawings";
@@ -92,6 +94,25 @@ describe.each(["deleter", "writer"])("when the %s syncs first", (first) => {
     }
   });
 
+  test("a concurrent link card restores a note that was deleted forever", async () => {
+    const apps = await editDuringDeletion((app) => change(app, (tx) => createLinkCard(tx, "n", "example.com")));
+    for (const app of apps) expect(await allOn(app, "linkCards")).toHaveLength(1);
+  });
+
+  test("a concurrent background photo restores a note that was deleted forever", async () => {
+    const background = { bgType: "photo", bgValue: anAttachment("n").fileKey };
+    const apps = await editDuringDeletion((app) => app.dispatch(setBackground("n", background)));
+    for (const app of apps) expect(await noteOn(app)).toMatchObject(background);
+  });
+
+  test("a note that its writer also trashed stays in the Trash", async () => {
+    const apps = await editDuringDeletion(async (app) => {
+      await write(app, "v2");
+      await app.dispatch(trashNotes(["n"]));
+    });
+    for (const app of apps) expect(await noteOn(app)).toMatchObject({ deletedAt: expect.any(Number) });
+  });
+
   test("a concurrent attachment restores a note that was deleted forever", async () => {
     const apps = await editDuringDeletion((app) => change(app, (tx) => addAttachments(tx, "n", [anAttachment("n")])));
     for (const app of apps) {
@@ -99,6 +120,31 @@ describe.each(["deleter", "writer"])("when the %s syncs first", (first) => {
       expect(await allOn(app, "attachments")).toHaveLength(1);
     }
   });
+});
+
+test("a concurrent drawing leaves a trashed note in the Trash", async () => {
+  const { a, b } = await twoDevices();
+  b.network.setOnline(false);
+  await a.dispatch(trashNotes(["n"]));
+  b.clock.now += DAY;
+  await b.dispatch(startDrawing("n")).finish([aShape([0, 0, 30, 9])]);
+  await syncAll(a, b);
+  for (const app of [a, b]) expect(await noteOn(app)).toMatchObject({ deletedAt: expect.any(Number) });
+});
+
+test("a drawing that merged with a move to the Trash wins against a later tombstone from an offline device", async () => {
+  const { a, b } = await twoDevices();
+  b.network.setOnline(false);
+  await b.dispatch(startDrawing("n")).finish([aShape([0, 0, 30, 9])]);
+  a.clock.now += DAY;
+  await a.dispatch(trashNotes(["n"]));
+  await syncAll(a);
+  a.network.setOnline(false);
+  await syncAll(b);
+
+  await a.dispatch(deleteForever(["n"]));
+  await syncAll(a, b);
+  for (const app of [a, b]) expect(await allOn(app, "drawings")).toHaveLength(1);
 });
 
 test("notes written on a board that was deleted forever come back on a Recovered board, and the others stay gone", async () => {
