@@ -121,3 +121,11 @@ test("undo keeps a duplicate whose original was deleted forever", async () => {
   await app.dispatch(undo);
   expect(await app.read((reader) => reader.all("notes"))).toHaveLength(1);
 });
+
+test("undo keeps a duplicate whose original was erased by sync", async () => {
+  const app = await start();
+  await app.dispatch(duplicateBoard("home"));
+  await app.library.write("sync", (tx) => tx.erase("boards", ["home"]));
+  await app.dispatch(undo);
+  expect(await app.read((reader) => reader.all("notes"))).toHaveLength(1);
+});

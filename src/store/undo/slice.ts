@@ -30,6 +30,7 @@ function push(steps: Draft<Step>[], step: Step): void {
 }
 
 const erasesTrashedRecord = ({ before, after }: Change): boolean => after === null && isTrashed({ value: before });
+const erasesNote = ({ type, before, after }: Change): boolean => type === "notes" && before !== null && after === null;
 const createsNote = ({ type, before }: Change): boolean => type === "notes" && before === null;
 
 export const undoSlice = createSlice({
@@ -54,7 +55,9 @@ export const undoSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder.addCase(committed, ({ library }, { payload }) => {
-      if (!payload.changes.some(erasesTrashedRecord)) return;
+      // Sync can deliver a tombstone without the move to the Trash that preceded it.
+      const deletesForever = payload.origin === "sync" ? erasesNote : erasesTrashedRecord;
+      if (!payload.changes.some(deletesForever)) return;
       // A duplicate can now be the only copy of its text, so undo must not erase it.
       library.undo = library.undo.filter((step) => !step.changes?.some(createsNote));
     }),
