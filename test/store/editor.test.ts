@@ -1,18 +1,26 @@
 import fc from "fast-check";
 import { setAppState } from "react-native";
-import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
+import { afterEach, beforeEach, describe, expect, onTestFinished, test, vi } from "vitest";
 
 import { parseBody, plainText } from "@/domain/body/document";
 import { draftOf, stamped } from "@/domain/records";
 import { StorageFault } from "@/libs/database";
+import { removeAttachment } from "@/store/attachments/actions";
+import { attachFiles } from "@/store/attachments/attach";
 import { commit } from "@/store/commit";
 import { setBackground } from "@/store/editor/actions";
 import { watchDrafts } from "@/store/editor/drafts";
+import { noteStaged } from "@/store/editor/stage";
 import { visitNote } from "@/store/editor/visit";
+import { keepPendingVersions, watchHistory } from "@/store/history/keep";
+import { exportNote } from "@/store/transfer/exporting";
+import { undoStep } from "@/store/undo/travel";
 
 import { fakeEditorPage } from "../fakes/editorPage";
 import { testApp } from "../support/app";
-import { aBoard, anAlarm, aNote } from "../support/library";
+import { aBoard, anAlarm, anAttachment, aNote, saveRecords } from "../support/library";
+import { aFile, attachmentsOf } from "../support/mediaApp";
+import { lastShared, report } from "./transfer/support";
 
 beforeEach(() => void vi.useFakeTimers({ toFake: ["setTimeout", "clearTimeout"] }));
 afterEach(() => {
@@ -100,6 +108,16 @@ describe("saving", () => {
     write.mockRestore();
     await vi.advanceTimersByTimeAsync(2000);
     expect((await stored()).text).toBe("call dentist");
+  });
+
+  test("an export contains text that could not be saved", async () => {
+    const { app, page, session } = await editing({ text: "milk" });
+    vi.spyOn(app.library, "write").mockRejectedValue(new StorageFault("full"));
+    page.type(" eggs");
+    await session.save();
+    vi.useRealTimers();
+    await app.dispatch(exportNote("n", "text", report));
+    expect((await lastShared()).text).toBe("milk eggs\n");
   });
 
   test("a page that the system ended gets the unsaved text again", async () => {
@@ -216,5 +234,59 @@ describe("undo", () => {
     for (let step = 0; step < 205; step++) page.type("x");
     await Promise.all(Array.from({ length: 205 }, () => session.steps.travel("undo")));
     expect(page.text).toBe("xxxxx");
+  });
+});
+
+describe("closing a note", () => {
+  test("a new note that was emptied goes to the Trash with its versions", async () => {
+    const { app, page, session, leave, stored, history } = await editing({}, { isNew: true });
+    onTestFinished(app.dispatch(watchHistory));
+    page.type("call dentist");
+    await session.save();
+    await app.dispatch(keepPendingVersions());
+    await session.steps.travel("undo");
+    await leave();
+    expect(await stored()).toMatchObject({ text: "", deletedAt: app.clock.now });
+    expect(await history()).toContain("call dentist");
+  });
+
+  test("a new note that was never edited is erased", async () => {
+    const app = await testApp({ records: { boards: [aBoard()] } });
+    onTestFinished(app.dispatch(watchHistory));
+    await app.dispatch(commit((tx) => tx.save("notes", [aNote({ id: "n" })])));
+    const { leave, stored } = await editing({}, { app, isNew: true });
+    await app.dispatch(keepPendingVersions());
+    await leave();
+    expect(await stored()).toBeUndefined();
+  });
+
+  async function removeAttachmentAndClose(noteFields) {
+    const { app, leave } = await editing(noteFields);
+    const attachment = anAttachment("n");
+    await saveRecords(app.library, { attachments: [attachment] });
+    await app.dispatch(removeAttachment(attachment));
+    await leave();
+    return app;
+  }
+
+  test("the Undo of the last notice still works", async () => {
+    const app = await removeAttachmentAndClose({});
+    await app.dispatch(undoStep(app.state().feedback.notice.undoStepId));
+    expect(await attachmentsOf(app, "n")).toHaveLength(1);
+  });
+
+  test("the last notice of a locked note is dismissed", async () => {
+    const app = await removeAttachmentAndClose({ locked: true });
+    expect(app.state().feedback.notice).toBeNull();
+  });
+
+  test("a file that is still being attached does not enter the next note's undo timeline", async () => {
+    const { app, session } = await editing();
+    app.dispatch(noteStaged({ noteId: "n", isNew: false }));
+    await saveRecords(app.library, { notes: [aNote({ id: "previous" })] });
+    vi.useRealTimers();
+    await app.dispatch(attachFiles("previous", [aFile("bill.txt", "total")]));
+    await session.steps.travel("undo");
+    expect(await attachmentsOf(app, "previous")).toHaveLength(1);
   });
 });

@@ -1,3 +1,6 @@
+import { pick } from "es-toolkit/object";
+
+import type { Note } from "@/domain/records";
 import { isInFront, onLeaveFront } from "@/libs/foreground";
 
 import type { Watcher } from "../root";
@@ -56,6 +59,11 @@ class Drafts {
       held.users--;
       this.review();
     }
+  }
+
+  getUnsavedText(noteId: string): Pick<Note, "title" | "body"> | undefined {
+    const draft = this.held.get(noteId)?.draft;
+    return draft?.unsaved ? pick(draft.typed().note, ["title", "body"]) : undefined;
   }
 
   readonly secure = (): void => {

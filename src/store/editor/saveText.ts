@@ -28,7 +28,7 @@ export async function saveText(tx: Transaction, { note, stamp }: TypedNote): Pro
   return contentStamp(await tx.entry("notes", id));
 }
 
-/** Erases a note that has no words, no photo behind them, no lock and nothing that depends on it. */
+/** Erases a note that has no text, background photo, lock or parts. If it has versions, it goes to the Trash instead. */
 export async function dropIfEmpty(tx: Transaction, noteId: string): Promise<void> {
   const note = await tx.get("notes", noteId);
   if (
@@ -38,5 +38,7 @@ export async function dropIfEmpty(tx: Transaction, noteId: string): Promise<void
     (note.title + plainText(parseBody(note.body))).trim()
   )
     return;
-  if ((await tx.dependents([noteId])).every(({ type }) => type === "versions")) await tx.erase("notes", [noteId]);
+  const dependents = await tx.dependents([noteId]);
+  if (dependents.length === 0) await tx.erase("notes", [noteId]);
+  else if (dependents.every(({ type }) => type === "versions")) await tx.update("notes", [noteId], { deletedAt: tx.now });
 }

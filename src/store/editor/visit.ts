@@ -3,9 +3,10 @@ import type { PageLink } from "@/editor/PageLink";
 
 import { attachmentsSettled } from "../attachments/attach";
 import { reportFailure } from "../feedback/report";
+import { noticeDismissed } from "../feedback/slice";
 import { keepPendingVersions } from "../history/keep";
 import type { AppThunk } from "../root";
-import { timelineEntered } from "../undo/slice";
+import { stepRecorded, timelineEntered } from "../undo/slice";
 import { draftsOf } from "./drafts";
 import { EditorSession, type SessionView } from "./EditorSession";
 
@@ -18,6 +19,16 @@ export interface Visit {
 
 /** When each page is free for the next note. Until then, what it says belongs to the note before. */
 const vacated = new WeakMap<PageLink, Promise<unknown>>();
+
+/** A step that the current notice offers to undo moves to the library's timeline. A locked note's notice is dismissed. */
+const closeEditorTimeline =
+  ({ isLocked }: { isLocked: boolean }): AppThunk<void> =>
+  (dispatch, getState) => {
+    const { feedback, undo } = getState();
+    const offeredStep = undo.editor.undo.find(({ id }) => id === feedback.notice?.undoStepId);
+    dispatch(timelineEntered("library"));
+    if (offeredStep) dispatch(isLocked ? noticeDismissed() : stepRecorded({ timeline: "library", step: offeredStep }));
+  };
 
 /** Opens a note in the editor's page. */
 export const visitNote =
@@ -37,7 +48,7 @@ export const visitNote =
     async function vacate(): Promise<EditorSession | undefined> {
       const session = await opened.catch(() => undefined);
       await session?.end();
-      dispatch(timelineEntered("library"));
+      dispatch(closeEditorTimeline({ isLocked: session?.view.note.locked ?? false }));
       return session;
     }
 

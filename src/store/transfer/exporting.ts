@@ -12,6 +12,7 @@ import { handOverPdf } from "@/libs/print/pdf";
 import { readExport, textFile, type Export } from "@/libs/transfer/readExport";
 import { markdownFileOf, markdownFolder, printedPage, stemFor, withItsFiles } from "@/libs/transfer/writeExport";
 
+import { draftsOf } from "../editor/drafts";
 import { noticeShown } from "../feedback/slice";
 import { passLockGateFor } from "../lock/gate";
 import type { AppThunk } from "../root";
@@ -83,11 +84,12 @@ export const exportBoard =
 
 export const exportNote =
   (id: string, format: NoteFormat, report: Report): AppThunk<Promise<boolean>> =>
-  async (dispatch, _getState, { library }) => {
-    const made = await dispatch(gather(await library.read((reader) => reader.faces([id])), true, report));
+  async (dispatch, _getState, services) => {
+    const made = await dispatch(gather(await services.library.read((reader) => reader.faces([id])), true, report));
     if (!made) return false;
-    const [note] = made.notes;
-    if (!note) throw new Refusal("common.noteGone");
+    const [stored] = made.notes;
+    if (!stored) throw new Refusal("common.noteGone");
+    const note = { ...stored, note: { ...stored.note, ...draftsOf(services).getUnsavedText(id) } };
     const stem = stemFor(note);
 
     if (format === "text")
