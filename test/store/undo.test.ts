@@ -2,6 +2,7 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 
 import { draftOf, stamped } from "@/domain/records";
+import { readTrash } from "@/libs/database/trash";
 import { createBoard, duplicateBoard, moveBoard, renameBoard, trashBoard } from "@/store/boards/actions";
 import { commit } from "@/store/commit";
 import { deleteForever, trashNotes } from "@/store/trash/actions";
@@ -128,4 +129,13 @@ test("undo keeps a duplicate whose original was erased by sync", async () => {
   await app.library.write("sync", (tx) => tx.erase("boards", ["home"]));
   await app.dispatch(undo);
   expect(await app.read((reader) => reader.all("notes"))).toHaveLength(1);
+});
+
+test("undo after an unrelated tombstone moves only the last created note to the Trash", async () => {
+  const app = await start();
+  const board = await app.dispatch(createBoard("Plans"));
+  await app.dispatch(add({ id: "copy", boardId: board.id }));
+  await app.library.write("sync", (tx) => tx.erase("notes", ["n"]));
+  await app.dispatch(undo);
+  expect(await app.read(readTrash)).toMatchObject([{ id: "copy" }]);
 });

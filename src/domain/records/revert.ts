@@ -23,6 +23,11 @@ function withNeeds(seeds: readonly Entry[], stored: readonly Entry[]): Set<strin
   return ids;
 }
 
+export interface RevertOptions {
+  /** Moves created notes to the Trash instead of erasing them, even if they are unchanged. */
+  keepNotes?: boolean;
+}
+
 /**
  * What to write in order to take `changes` back. `stored` holds the changed records as they are now, and all that
  * depends on those that the changes created.
@@ -30,7 +35,12 @@ function withNeeds(seeds: readonly Entry[], stored: readonly Entry[]): Set<strin
  * Whatever was changed since is left alone. A created record that has gained work of this device's goes to the Trash
  * instead of being erased, and one that has gained another device's work stays.
  */
-export function revert(changes: readonly Change[], stored: readonly Entry[], author: Author): Draft[] {
+export function revert(
+  changes: readonly Change[],
+  stored: readonly Entry[],
+  author: Author,
+  { keepNotes }: RevertOptions = {}
+): Draft[] {
   const isMine = (stamp: Stamp | undefined): boolean => stamp !== undefined && stampDevice(stamp) === author.deviceId;
   const isAllMine = (entry: Entry): boolean =>
     Object.entries(entry.stamps).every(([group, stamp]) => isMine(stamp) || isDerived(entry.type, group));
@@ -54,6 +64,7 @@ export function revert(changes: readonly Change[], stored: readonly Entry[], aut
   const laterWork = withEditsReverted.filter((entry) => {
     const change = changeOf.get(keyOf(entry));
     if (!entry.value) return false;
+    if (keepNotes && entry.type === "notes") return true;
     if (!change?.after || change.before) return true;
     return (
       !isAllMine(entry) ||

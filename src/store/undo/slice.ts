@@ -20,9 +20,16 @@ type Timeline = Record<Direction, Step[]>;
 interface UndoState extends Record<TimelineName, Timeline> {
   /** Where new steps go. */
   active: TimelineName;
+  /** The steps that precede a permanent deletion. A note that one of them created can be the only copy of its text. */
+  stepIdsBeforeDeletion: string[];
 }
 
-const initialState: UndoState = { active: "library", editor: { undo: [], redo: [] }, library: { undo: [], redo: [] } };
+const initialState: UndoState = {
+  active: "library",
+  editor: { undo: [], redo: [] },
+  library: { undo: [], redo: [] },
+  stepIdsBeforeDeletion: [],
+};
 
 function push(steps: Draft<Step>[], step: Step): void {
   steps.push(Object.freeze(step) as Draft<Step>);
@@ -31,7 +38,6 @@ function push(steps: Draft<Step>[], step: Step): void {
 
 const erasesTrashedRecord = ({ before, after }: Change): boolean => after === null && isTrashed({ value: before });
 const erasesNote = ({ type, before, after }: Change): boolean => type === "notes" && before !== null && after === null;
-const createsNote = ({ type, before }: Change): boolean => type === "notes" && before === null;
 
 export const undoSlice = createSlice({
   name: "undo",
@@ -54,12 +60,10 @@ export const undoSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(committed, ({ library }, { payload }) => {
+    builder.addCase(committed, (state, { payload }) => {
       // Sync can deliver a tombstone without the move to the Trash that preceded it.
       const deletesForever = payload.origin === "sync" ? erasesNote : erasesTrashedRecord;
-      if (!payload.changes.some(deletesForever)) return;
-      // A duplicate can now be the only copy of its text, so undo must not erase it.
-      library.undo = library.undo.filter((step) => !step.changes?.some(createsNote));
+      if (payload.changes.some(deletesForever)) state.stepIdsBeforeDeletion = state.library.undo.map(({ id }) => id);
     }),
   selectors: {
     selectNextStep: (state, timeline: TimelineName, direction: Direction): Step | undefined =>

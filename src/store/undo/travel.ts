@@ -1,7 +1,7 @@
 import { uniqBy } from "es-toolkit/array";
 
 import { changesOf, keyOf, type Change } from "@/domain/records";
-import { needsOf, revert } from "@/domain/records/revert";
+import { needsOf, revert, type RevertOptions } from "@/domain/records/revert";
 import type { Transaction } from "@/libs/database";
 import { t } from "@/libs/i18n";
 
@@ -11,10 +11,10 @@ import type { AppThunk } from "../root";
 import { selectNextStep, stepTaken, type Direction, type Step, type TimelineName } from "./slice";
 
 /** Takes changes back, and says whether any of their records still existed. */
-async function takeBack(tx: Transaction, changes: readonly Change[]): Promise<boolean> {
+async function takeBack(tx: Transaction, changes: readonly Change[], options: RevertOptions): Promise<boolean> {
   const dependents = await tx.dependents(changes.filter(({ before }) => !before).map(({ id }) => id));
   const stored = await tx.entries(uniqBy([...changes, ...dependents], keyOf));
-  const drafts = revert(changes, stored, tx.author);
+  const drafts = revert(changes, stored, tx.author, options);
 
   // Nothing goes back into a board or note that was deleted forever meanwhile.
   const present = new Set(drafts.filter(({ value }) => value).map(({ id }) => id));
@@ -30,7 +30,7 @@ const underWay = new WeakMap<Step, Promise<unknown>>();
 /** Gives false for a step with nothing left of it, which is passed over. */
 const takeStep =
   (timeline: TimelineName, direction: Direction, step: Step): AppThunk<Promise<boolean>> =>
-  async (dispatch, _getState, { library }) => {
+  async (dispatch, getState, { library }) => {
     const { id, changes } = step;
     if (!changes) {
       dispatch(stepTaken({ timeline, direction, id, reverse: step }));
@@ -39,7 +39,8 @@ const takeStep =
     const unlocks = changesOf("notes", changes).filter(({ before, after }) => before && !before.locked && after?.locked);
     if (!(await dispatch(passLockGateFor(unlocks.map((change) => change.id))))) return true;
 
-    const commit = await library.write("undo", (tx) => takeBack(tx, changes));
+    const keepNotes = getState().undo.stepIdsBeforeDeletion.includes(id);
+    const commit = await library.write("undo", (tx) => takeBack(tx, changes, { keepNotes }));
     const done = commit.changes.length > 0;
     dispatch(stepTaken({ timeline, direction, id, reverse: done ? { id, changes: commit.changes } : undefined }));
     if (!done && commit.result) dispatch(noticeShown({ text: t("common.changedSince") }));
