@@ -1,8 +1,10 @@
 import { mapValues, pick } from "es-toolkit/object";
 import { isEqual } from "es-toolkit/predicate";
 
+import { isBlank } from "../notes/blank";
 import {
   declarationOf,
+  isTrashed,
   nextStamp,
   parentIdOf,
   PARTS,
@@ -67,6 +69,11 @@ function raisedAbove(winner: Entry, beaten: Entry, author: Author): Entry {
 /** A new conflict badge stands for a text that exists only as a version. */
 const raisedBadge = ({ value, changed }: Side): boolean => changed.includes("conflict") && Boolean(value?.conflictVersionId);
 
+const isTrashedBlank = ({ entry, changed }: Side): boolean =>
+  changed.includes("trash") && isTrashed(entry) && entry.type === "notes" && entry.value !== null && isBlank(entry.value);
+
+const isEditedOutsideTrash = ({ entry, changed }: Side): boolean => changed.includes("content") && !isTrashed(entry);
+
 const isReparented = ({ entry, value, changed }: Side, baseParentId: string | null): boolean =>
   changed.includes("placement") && baseParentId !== null && parentIdOf(entry.type, value) !== baseParentId;
 
@@ -100,6 +107,11 @@ function mergeGroups(mine: Side, theirs: Side, baseParentId: string | null, auth
   if (reparented && parentIdOf(local.type, value as Fields) === baseParentId) {
     Object.assign(value, pick(reparented.value as Fields, groups.placement ?? []));
     stamps.placement = nextStamp(stamps, author);
+  }
+  // The editor trashes a new note that was emptied, which must not take another device's text along.
+  if ([mine, theirs].some(isTrashedBlank) && [mine, theirs].some(isEditedOutsideTrash)) {
+    value.deletedAt = null;
+    stamps.trash = nextStamp(stamps, author);
   }
   if (raisedBadge(mine) && value.conflictVersionId !== mine.value?.conflictVersionId) {
     value.conflictVersionId = mine.value?.conflictVersionId;

@@ -1,4 +1,4 @@
-import { createNote } from "../notes/actions";
+import { getOrCreateLiveNote } from "../notes/actions";
 import type { AppThunk } from "../root";
 import { attachFiles } from "./attach";
 
@@ -19,7 +19,7 @@ export const recoverCameraPhoto =
     if (!noteId) return;
     const photos = await (await import("@/libs/photos/pickPhotos")).getPendingPhotos();
     if (photos.length > 0) {
-      const note = (await library.read((reader) => reader.get("notes", noteId))) ?? (await dispatch(createNote()));
+      const note = await dispatch(getOrCreateLiveNote(noteId));
       await dispatch(attachFiles(note.id, photos));
     }
     await dispatch(setCameraNoteId(undefined));

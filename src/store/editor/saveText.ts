@@ -1,4 +1,4 @@
-import { parseBody, plainText } from "@/domain/body/document";
+import { isBlank } from "@/domain/notes/blank";
 import { stampDevice, type Note, type Stamp } from "@/domain/records";
 import type { Transaction } from "@/libs/database";
 import { keepLosingCopy, keepVersions } from "@/libs/database/history";
@@ -31,13 +31,7 @@ export async function saveText(tx: Transaction, { note, stamp }: TypedNote): Pro
 /** Erases a note that has no text, background photo, lock or parts. If it has versions, it goes to the Trash instead. */
 export async function dropIfEmpty(tx: Transaction, noteId: string): Promise<void> {
   const note = await tx.get("notes", noteId);
-  if (
-    note?.deletedAt !== null ||
-    note.locked ||
-    note.bgType === "photo" ||
-    (note.title + plainText(parseBody(note.body))).trim()
-  )
-    return;
+  if (note?.deletedAt !== null || note.locked || note.bgType === "photo" || !isBlank(note)) return;
   const dependents = await tx.dependents([noteId]);
   if (dependents.length === 0) await tx.erase("notes", [noteId]);
   else if (dependents.every(({ type }) => type === "versions")) await tx.update("notes", [noteId], { deletedAt: tx.now });

@@ -36,6 +36,14 @@ export const createNote =
     return dispatch(commit((tx) => placeNewNote(tx, getState(), { ...fields, boardId }, centre), { timeline: "library" }));
   };
 
+/** Returns the note `noteId`, or a new note if that one is erased or in the Trash. */
+export const getOrCreateLiveNote =
+  (noteId: string): AppThunk<Promise<Note>> =>
+  async (dispatch, _getState, { library }) => {
+    const note = await library.read((reader) => reader.get("notes", noteId));
+    return note?.deletedAt === null ? note : dispatch(createNote());
+  };
+
 export const setPinned = (ids: readonly string[], pinned: boolean): AppThunk =>
   commit((tx) => tx.update("notes", ids, { pinned }));
 

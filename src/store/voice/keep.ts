@@ -12,7 +12,7 @@ import { addAttachments, expectAttachment } from "../attachments/attach";
 import { commit } from "../commit";
 import { selectTimelineForNote } from "../editor/stage";
 import { noticeShown } from "../feedback/slice";
-import { createNote } from "../notes/actions";
+import { getOrCreateLiveNote } from "../notes/actions";
 import type { AppThunk } from "../root";
 
 /** The note of each recording that was begun and is not saved, by the recording's trace. */
@@ -35,8 +35,8 @@ export async function addClip(tx: Transaction, noteId: string, clip: StoredFile,
 /** Closes a recording's account in one transaction, so that it is never saved twice. Without a clip it is dropped. */
 export const settleRecording =
   (trace: string, noteId: string, clip?: StoredFile): AppThunk =>
-  async (dispatch, getState, { library }) => {
-    const note = clip && ((await library.read((reader) => reader.get("notes", noteId))) ?? (await dispatch(createNote())));
+  async (dispatch, getState) => {
+    const note = clip && (await dispatch(getOrCreateLiveNote(noteId)));
     await dispatch(
       commit(
         async (tx) => {

@@ -4,8 +4,9 @@ import { LIMITS } from "@/domain/limits";
 import { explain } from "@/libs/i18n";
 import { openAttachment, shareAttachment } from "@/store/attachments/actions";
 import { attachFiles, attachmentsSettled } from "@/store/attachments/attach";
-import { recoverCameraPhoto } from "@/store/attachments/camera";
+import { recoverCameraPhoto, setCameraNoteId } from "@/store/attachments/camera";
 import { attachPicked, pickBackgroundPhoto } from "@/store/attachments/pick";
+import { trashNotes } from "@/store/trash/actions";
 import { travel } from "@/store/undo/travel";
 
 import { getDocumentAsync } from "../../fakes/packages/expo-document-picker";
@@ -116,6 +117,15 @@ test("a photo taken while Android destroyed the activity is attached at the next
   const relaunched = await app.restart();
   await relaunched.dispatch(recoverCameraPhoto());
   expect(await attachmentsOf(relaunched, "receipt")).toMatchObject([{ name: "shot.jpg" }]);
+});
+
+test("a photo that is recovered for a trashed note goes into a new note", async () => {
+  const app = await appWithNote();
+  await app.dispatch(setCameraNoteId("note"));
+  await app.dispatch(trashNotes(["note"]));
+  getPendingResultAsync.mockResolvedValueOnce(picked("shot.jpg", "picture 30x40"));
+  await app.dispatch(recoverCameraPhoto());
+  expect(await app.read((reader) => reader.onLiveNotes("attachments"))).toHaveLength(1);
 });
 
 test("a background photo is stored at the size of a screen", async () => {

@@ -7,6 +7,7 @@ import { addAttachments } from "@/store/attachments/attach";
 import { trashBoard } from "@/store/boards/actions";
 import { startDrawing } from "@/store/drawing/session";
 import { setBackground } from "@/store/editor/actions";
+import { dropIfEmpty } from "@/store/editor/saveText";
 import { keepPendingVersions } from "@/store/history/keep";
 import { createLinkCard } from "@/store/links/actions";
 import { deleteForever, restoreFromTrash, trashNotes } from "@/store/trash/actions";
@@ -145,6 +146,18 @@ test("a drawing that merged with a move to the Trash wins against a later tombst
   await a.dispatch(deleteForever(["n"]));
   await syncAll(a, b);
   for (const app of [a, b]) expect(await allOn(app, "drawings")).toHaveLength(1);
+});
+
+test("concurrent text keeps an emptied new note out of the Trash", async () => {
+  const { a, b } = await twoDevices();
+  b.network.setOnline(false);
+  await write(a, "");
+  await change(a, (tx) => dropIfEmpty(tx, "n"));
+  expect(await noteOn(a)).toMatchObject({ deletedAt: a.clock.now });
+
+  await write(b, "keep me");
+  await syncAll(a, b);
+  for (const app of [a, b]) expect(await noteOn(app)).toMatchObject({ deletedAt: null });
 });
 
 test("notes written on a board that was deleted forever come back on a Recovered board, and the others stay gone", async () => {
