@@ -196,3 +196,23 @@ test("acceptance: at a text zoom of 1000% nothing is clipped and the editor scro
   await page.keyboard.type("s");
   await expect.poll(async () => Math.abs(await gapToToolbar())).toBeLessThan(60);
 });
+
+/** Runs in the page. Withholds the editor frame's "ready" message until `window.releaseReadyMessage` is called. */
+function withholdReadyMessage() {
+  addEventListener("message", (event) => {
+    const { data, source, isTrusted } = event;
+    if (!isTrusted || data !== '{"type":"ready"}') return;
+    event.stopImmediatePropagation();
+    window.releaseReadyMessage = () => dispatchEvent(new MessageEvent("message", { data, source }));
+  });
+}
+
+test("a button that was focused while the editor loaded keeps the focus", async ({ page, launch }) => {
+  await page.addInitScript(withholdReadyMessage);
+  await launch({ boards: [aBoard()], notes: [aNote({ id: "n", text: "milk" })] }, { path: "/note/n" });
+  await button(page, "Add alarm").focus();
+  await page.waitForFunction(() => "releaseReadyMessage" in window);
+  await page.evaluate(() => window.releaseReadyMessage());
+  await expect(noteText(page)).toHaveText("milk");
+  await expect(button(page, "Add alarm")).toBeFocused();
+});

@@ -25,7 +25,7 @@ import { NoteHead, NoteWarning } from "./NoteHead";
 import { NoteScroll } from "./NoteScroll";
 import { Toolbar } from "./toolbar/Toolbar";
 import { useOpenEditor } from "./useOpenEditor";
-import { useOpeningCaret } from "./useOpeningCaret";
+import { EDITOR_ELEMENT_ID, useOpeningCaret } from "./useOpeningCaret";
 import { usePageRequests } from "./usePageRequests";
 
 /** The Note Editor. Only its page outlives a visit: all that shows a note is mounted afresh for each. */
@@ -58,6 +58,7 @@ export function NoteEditor(): ReactElement {
       {!wide && shown && <StatusBar style="dark" />}
       <KeyboardAvoidingView behavior="padding" enabled={shown} keyboardVerticalOffset={-insets.bottom} style={styles.room}>
         <View
+          id={EDITOR_ELEMENT_ID}
           role="main"
           aria-label={t("editor.name")}
           onAccessibilityEscape={goBack}

@@ -5,6 +5,8 @@ import type { PageLink } from "@/editor/PageLink";
 
 import { usePageMessages } from "./usePageMessages";
 
+export const EDITOR_ELEMENT_ID = "note-editor";
+
 /**
  * In a browser, puts the caret in the text of a note that has just opened. On a phone that would bring the keyboard,
  * which covers half of a note that was opened to be read.
@@ -15,7 +17,8 @@ export function useOpeningCaret(page: PageLink, wanted: boolean): void {
 
   useLayoutEffect(() => {
     if (Platform.OS !== "web" || !wanted || !ready) return;
-    // While the page was loading, the user may have gone to the title or opened a sheet.
-    if (!document.activeElement?.closest("textarea, [aria-modal]")) page.focus({ quietly: true });
+    // While the page was loading, the user may have gone to the title or a button, or opened a sheet.
+    const focusedControl = document.activeElement?.closest(`textarea, #${EDITOR_ELEMENT_ID} button, [aria-modal]`);
+    if (!focusedControl) page.focus({ quietly: true });
   }, [page, wanted, ready]);
 }

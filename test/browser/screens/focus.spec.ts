@@ -16,3 +16,12 @@ test("Back returns the focus to the button that opened the screen", async ({ pag
   await button(page, "Back").press("Enter");
   await expect(button(page, "Settings")).toBeFocused();
 });
+
+test("a card stays in the tab order after its menu closes", async ({ page }) => {
+  await card(page, "Dentist").press("ContextMenu");
+  await expect(page.getByRole("dialog", { name: "Dentist" })).toBeVisible();
+  await page.keyboard.press("Escape");
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+  await expect(card(page, "Dentist")).toBeFocused();
+  await expect(card(page, "Dentist")).toHaveJSProperty("tabIndex", 0);
+});

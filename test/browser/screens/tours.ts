@@ -60,7 +60,7 @@ export const SIGNED_OUT_TOURS = [
   },
   {
     name: "editor",
-    start: steps.startWithShowcase("/note/lake"),
+    start: steps.startWithNote("lake"),
     screens: [
       { name: "Editor", control: "View photo" },
       { name: "Insert", press: ["Insert"], dialog: "Add to this note" },
@@ -81,7 +81,7 @@ export const SIGNED_OUT_TOURS = [
   },
   {
     name: "attachments",
-    start: steps.startWithShowcase("/note/song"),
+    start: steps.startWithNote("song"),
     screens: [
       { name: "Editor, voice memos", control: "Play Chorus" },
       { name: "Attachment menu", press: ["Options for Chorus"], dialog: "Chorus" },
@@ -101,7 +101,7 @@ export const SIGNED_OUT_TOURS = [
   },
   {
     name: "reminders",
-    start: steps.startWithShowcase("/note/plants"),
+    start: steps.startWithNote("plants"),
     screens: [
       { name: "Alarm, new", press: ["Add alarm"], dialog: "Alarm" },
       { name: "Alarm, weekly", press: ["Alarm:"], dialog: "Alarm" },

@@ -10,5 +10,7 @@ export const targetProps = (id: string, label: string): ViewProps => ({
   id: TARGET_PREFIX + id,
   accessible: true,
   role: "button",
+  // When a modal returns the focus, react-native-web sets `tabindex="-1"` on a button that has no `tabindex`.
+  tabIndex: 0,
   "aria-label": label,
 });

@@ -1,4 +1,5 @@
 // The steps of the tours that take more than pressing controls.
+import { expect } from "@playwright/test";
 import { readFile } from "node:fs/promises";
 
 import { withCode, newAddress } from "../../../support/codes";
@@ -14,6 +15,11 @@ const DAY_MS = 86_400_000;
 export const startWithShowcase = (path) => async (user, origin) => {
   await installShowcase(user.page, origin, user.translate);
   await user.page.goto(path);
+};
+
+export const startWithNote = (noteId) => async (user, origin) => {
+  await startWithShowcase(`/note/${noteId}`)(user, origin);
+  await expect(user.page.frameLocator("iframe").getByRole("textbox")).toBeFocused();
 };
 
 export const startWithBoard =
