@@ -37,8 +37,13 @@ test("a new note is typed into at once, Back keeps every key, and one left empty
 test("the title keeps characters that are typed directly after it receives focus", async ({ page, launch }) => {
   // The microtask types before React runs its passive effects, as queued key events do on a busy device.
   await page.addInitScript(() => {
-    const typeTitle = () => [..."milk"].forEach((character) => document.execCommand("insertText", false, character));
-    addEventListener("focusin", ({ target }) => target.matches("textarea") && queueMicrotask(typeTitle));
+    function typeTitle() {
+      for (const key of "milk") {
+        document.activeElement.dispatchEvent(new KeyboardEvent("keydown", { key, bubbles: true }));
+        document.execCommand("insertText", false, key);
+      }
+    }
+    addEventListener("focusin", ({ target }) => target.matches("textarea") && queueMicrotask(typeTitle), { capture: true });
   });
   await launch({ boards: [aBoard()], notes: [aNote({ id: "n", title: "" })] }, { path: "/note/n?new=1" });
   await expect(page.getByRole("textbox", { name: "Title" })).toHaveValue("milk");

@@ -40,7 +40,7 @@ export function TitleField({ editor, autoFocus }: { editor: OpenEditor; autoFocu
   }
 
   // `useSyncExternalStore` subscribes in a passive effect. Until then a key causes no render, and React resets the input.
-  const textProps = useTypedText({ value: title, onChangeText: change });
+  const textProps = useTypedText({ value: title, onChangeText: change, autoFocus });
 
   return (
     <TextInput
