@@ -32,6 +32,14 @@ async function expectOnAll(contents, ...apps) {
   }
 }
 
+/** Restores `bytes` on a new device, signs it in and syncs it with `peer`. Returns the new device. */
+async function restoreThenSignIn(server, peer, bytes, mode) {
+  const fresh = await device({}, {}, { now: peer.clock.now + FIVE_MINUTES });
+  await restoreOn(fresh, bytes, mode);
+  await syncAll(await connect(fresh, server), peer);
+  return fresh;
+}
+
 describe.each(["merge", "replace"])("%s", (mode) => {
   test("20 notes that were deleted forever are back on both devices", async () => {
     const { a, b, bytes, contents } = await backedUpThenDeleted();
@@ -53,9 +61,7 @@ describe.each(["merge", "replace"])("%s", (mode) => {
     await change(a, (tx) => tx.update("notes", ["n"], { locked: true }));
     await syncAll(a);
 
-    const fresh = await device({}, {}, { now: a.clock.now + FIVE_MINUTES });
-    await restoreOn(fresh, bytes, mode);
-    await syncAll(await connect(fresh, server), a);
+    const fresh = await restoreThenSignIn(server, a, bytes, mode);
     for (const app of [a, fresh]) expect(await noteOn(app)).toMatchObject({ locked: true });
   });
 
@@ -68,9 +74,7 @@ describe.each(["merge", "replace"])("%s", (mode) => {
     await change(a, (tx) => tx.erase("boards", ["home"]));
     await syncAll(a);
 
-    const fresh = await device({}, {}, { now: a.clock.now + FIVE_MINUTES });
-    await restoreOn(fresh, bytes, mode);
-    await syncAll(await connect(fresh, server), a);
+    const fresh = await restoreThenSignIn(server, a, bytes, mode);
     for (const app of [a, fresh]) expect(await noteOn(app)).toMatchObject({ locked: true });
   });
 
@@ -81,9 +85,7 @@ describe.each(["merge", "replace"])("%s", (mode) => {
     await a.dispatch(deleteForever(["n"]));
     await syncAll(a);
 
-    const fresh = await device({}, {}, { now: a.clock.now + FIVE_MINUTES });
-    await restoreOn(fresh, bytes, mode);
-    await syncAll(await connect(fresh, server), a);
+    const fresh = await restoreThenSignIn(server, a, bytes, mode);
     for (const app of [a, fresh]) expect(await noteOn(app)).toMatchObject({ deletedAt: expect.any(Number) });
   });
 });
@@ -94,9 +96,7 @@ test("an old backup that is merged before signing in does not overwrite the acco
   a.clock.now += FIVE_MINUTES;
   await write(a, "v2");
   await syncAll(a);
-  const fresh = await device({}, {}, { now: a.clock.now + FIVE_MINUTES });
-  await restoreOn(fresh, bytes, "merge");
-  await syncAll(await connect(fresh, server), a);
+  const fresh = await restoreThenSignIn(server, a, bytes, "merge");
   expect([await textOn(a), await textOn(fresh)]).toEqual(["v2", "v2"]);
 });
 
