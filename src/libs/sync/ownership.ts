@@ -2,6 +2,7 @@ import { nextStamp, type RecordKey } from "@/domain/records";
 import { BEFORE_SIGN_IN_TIME } from "@/domain/sync/merge";
 
 import { selectJson, type Reader, type Transaction } from "../database";
+import { removeFrom } from "./ledger";
 
 const OWNER = "syncOwner";
 export const LAST_SYNC = "lastSyncAt";
@@ -20,12 +21,13 @@ export async function forgetServer(tx: Transaction): Promise<void> {
 }
 
 /** Stamps this device's passcode as set before the sign-in, so that `merge` prefers the account's. */
-async function backdatePasscode(tx: Transaction): Promise<void> {
+export async function backdatePasscode(tx: Transaction): Promise<void> {
   const passcode = await tx.entry("settings", "passcodeHash");
   if (!passcode?.value) return;
   // A new id keeps the stamp distinct from one that this device made at an earlier sign-in.
   const content = nextStamp({}, { deviceId: tx.newId(), now: BEFORE_SIGN_IN_TIME });
   await tx.put([{ ...passcode, stamps: { content } }], { queue: true });
+  await removeFrom(tx, "sync_bases", [passcode]);
 }
 
 /** Hands the library to an account, which gets a copy of all that it holds. */

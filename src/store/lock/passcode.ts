@@ -1,11 +1,16 @@
 import { hashPasscode, matchesPasscode } from "@/domain/lock/passcode";
 import { afterWaiting, afterWrongTry, NO_TRIES, type Tries } from "@/domain/lock/tries";
 import { Refusal } from "@/domain/refusal";
+import type { Transaction } from "@/libs/database";
 import { readLockedNoteIds } from "@/libs/database/faces";
 import { t } from "@/libs/i18n";
+import { backdatePasscode } from "@/libs/sync/ownership";
 
+import { restoreAccount } from "../account/saved";
+import { selectAccount } from "../account/slice";
+import { commit } from "../commit";
 import type { AppThunk, RootState } from "../root";
-import { changeSetting, selectSetting } from "../settings/settings";
+import { selectSetting } from "../settings/settings";
 import { passLockGate, promptFor } from "./gate";
 
 const TRIES_KEY = "passcodeTries";
@@ -46,10 +51,23 @@ export const tryPasscode =
     return { right: true, tries: NO_TRIES };
   };
 
+/** A hash that is stored while signed out does not replace the account's at the next sign-in. */
+const storePasscodeHash =
+  (hash: string | null): AppThunk =>
+  async (dispatch, getState) => {
+    await dispatch(restoreAccount());
+    const isSignedOut = selectAccount(getState()) === null;
+    const writeHash = async (tx: Transaction): Promise<void> => {
+      await tx.save("settings", [{ id: "passcodeHash", value: hash }]);
+      if (isSignedOut) await backdatePasscode(tx);
+    };
+    await dispatch(commit(writeHash, { timeline: "none" }));
+  };
+
 export const savePasscode =
   (code: string): AppThunk =>
   async (dispatch, _getState, { newId }) => {
-    await dispatch(changeSetting("passcodeHash", await hashPasscode(code, newId())));
+    await dispatch(storePasscodeHash(await hashPasscode(code, newId())));
     await dispatch(changeTries(() => NO_TRIES));
   };
 
@@ -69,5 +87,5 @@ export const choosePasscode = (): AppThunk<Promise<boolean>> => async (dispatch,
 
 export const removePasscode = (): AppThunk => async (dispatch) => {
   if (await dispatch(hasLockedNotes())) throw new Refusal("lock.stillLocked");
-  if (await dispatch(passLockGate(t("lock.passcode")))) await dispatch(changeSetting("passcodeHash", null));
+  if (await dispatch(passLockGate(t("lock.passcode")))) await dispatch(storePasscodeHash(null));
 };

@@ -3,7 +3,9 @@ import { expect, test } from "vitest";
 
 import { RECORD_TYPES } from "@/domain/records";
 import { syncOnce } from "@/libs/sync/engine";
+import { setAccount } from "@/store/account/session";
 import { keepPendingVersions } from "@/store/history/keep";
+import { savePasscode, tryPasscode } from "@/store/lock/passcode";
 import { changeSetting, selectSetting } from "@/store/settings/settings";
 import { joinAccount, leaveAccount, readHeldOnlyHere } from "@/store/sync/account";
 import { syncNow } from "@/store/sync/link";
@@ -129,4 +131,32 @@ test.each([
   await a.dispatch(changeSetting("passcodeHash", "device's"));
   await syncAll(await connect(a, server), b);
   for (const app of [a, b]) expect(selectSetting(app.state(), "passcodeHash")).toBe(expected);
+});
+
+test("a passcode that was changed while signed out does not replace the same account's", async () => {
+  const { server, a, b } = await twoDevices({ settings: [{ id: "passcodeHash", value: "account's" }] });
+  await a.dispatch(leaveAccount("keep"));
+  await a.dispatch(savePasscode("4821"));
+  await syncAll(await connect(a, server), b);
+  for (const app of [a, b]) expect(selectSetting(app.state(), "passcodeHash")).toBe("account's");
+});
+
+test.each([
+  ["never had one", []],
+  ["removed its own", [{ id: "passcodeHash", value: null }]],
+])("a passcode that was set while signed out syncs to the same account if it %s", async (_name, settings) => {
+  const { server, a, b } = await twoDevices({ settings });
+  await a.dispatch(leaveAccount("keep"));
+  await a.dispatch(savePasscode("4821"));
+  await syncAll(await connect(a, server), b);
+  expect(await b.dispatch(tryPasscode("4821"))).toMatchObject({ right: true });
+});
+
+test("a passcode that was changed while signed in and offline replaces the account's", async () => {
+  const { a, b } = await twoDevices({ settings: [{ id: "passcodeHash", value: "account's" }] });
+  await a.dispatch(setAccount({ uid: "user", address: "user@mail.test" }));
+  a.network.setOnline(false);
+  await a.dispatch(savePasscode("4821"));
+  await syncAll(a, b);
+  expect(await b.dispatch(tryPasscode("4821"))).toMatchObject({ right: true });
 });
