@@ -26,6 +26,7 @@ test("acceptance: signed out, after a backup and the deletion of all boards, Rep
   page,
   launch,
 }) => {
+  await page.clock.install({ time: "2027-01-07T12:00+01:00" });
   await launch({ boards, notes });
   await openCard(page, "Boiler");
   await attach(page, "Document", A_PDF);
@@ -34,14 +35,14 @@ test("acceptance: signed out, after a backup and the deletion of all boards, Rep
   await button(page, "Settings").click();
   await expect(button(page, /^Back up/)).toContainText("Never");
   const backup = await exportBackup(page);
-  expect(backup.name).toMatch(/^Corkbell backup \d{4}-\d\d-\d\d\.zip$/);
-  await expect(button(page, /^Back up/)).toContainText(/Today|Yesterday/);
+  expect(backup.name).toBe("Corkbell backup 2027-01-07.zip");
+  await expect(button(page, /^Back up/)).toContainText("Today");
 
   await button(page, "Back").click();
   await deleteBoardsForever(page, ["Work", "Home"]);
   await page.goto("/settings");
   await expectStoredFiles(page, []);
-  await expect(button(page, /^Back up/)).toContainText(/Today|Yesterday/);
+  await expect(button(page, /^Back up/)).toContainText("Today");
 
   await restoreBackup(page, backup, "Replace");
   await openCard(page, "Boiler");
