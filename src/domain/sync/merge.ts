@@ -46,6 +46,11 @@ interface Side {
   changed: string[];
 }
 
+interface GroupOverride {
+  group: string;
+  fields: Partial<Fields>;
+}
+
 /** What a person wrote or drew, and so is never dropped. These fields lie in the group `content`. */
 const WRITING: Partial<Record<RecordType, string[]>> = { notes: ["title", "body"], drawings: ["shapes"] };
 
@@ -89,6 +94,25 @@ function outlivesDeletion(side: Side, baseParentId: string | null): boolean {
   return wrote || leftTrash || reparented || raisedBadge(side) || changed.length === Object.keys(entry.stamps).length;
 }
 
+/** The exceptions to last-writer-wins, whose result is `merged`. */
+function listOverrides(mine: Side, theirs: Side, merged: Fields, baseParentId: string | null): GroupOverride[] {
+  const sides = [mine, theirs];
+  const { type } = mine.entry;
+  const overrides: GroupOverride[] = [];
+  // `placement` holds both the board and the position, so a later drag would otherwise revert a move to another board.
+  const reparented = sides.find((side) => isReparented(side, baseParentId));
+  if (reparented && parentIdOf(type, merged) === baseParentId) {
+    const placementFields = declarationOf(type).groups.placement ?? [];
+    overrides.push({ group: "placement", fields: pick(reparented.value as Fields, placementFields) });
+  }
+  // The editor trashes a new note that was emptied, which must not take another device's text along.
+  if (sides.some(isTrashedBlank) && sides.some(isEditedOutsideTrash))
+    overrides.push({ group: "trash", fields: { deletedAt: null } });
+  if (raisedBadge(mine) && merged.conflictVersionId !== mine.value?.conflictVersionId)
+    overrides.push({ group: "conflict", fields: { conflictVersionId: mine.value?.conflictVersionId } });
+  return overrides;
+}
+
 /** The later stamp takes each group. Fields and groups that this release does not know stay as the server has them. */
 function mergeGroups(mine: Side, theirs: Side, baseParentId: string | null, author: Author): Merged {
   const [local, remote] = [mine.entry, theirs.entry];
@@ -102,20 +126,9 @@ function mergeGroups(mine: Side, theirs: Side, baseParentId: string | null, auth
     Object.assign(stamps, pick(local.stamps, [group]));
   }
   if (isLater(PARTS)) Object.assign(stamps, pick(local.stamps, [PARTS]));
-  // `placement` holds both the board and the position, so a later drag would otherwise revert a move to another board.
-  const reparented = [mine, theirs].find((side) => isReparented(side, baseParentId));
-  if (reparented && parentIdOf(local.type, value as Fields) === baseParentId) {
-    Object.assign(value, pick(reparented.value as Fields, groups.placement ?? []));
-    stamps.placement = nextStamp(stamps, author);
-  }
-  // The editor trashes a new note that was emptied, which must not take another device's text along.
-  if ([mine, theirs].some(isTrashedBlank) && [mine, theirs].some(isEditedOutsideTrash)) {
-    value.deletedAt = null;
-    stamps.trash = nextStamp(stamps, author);
-  }
-  if (raisedBadge(mine) && value.conflictVersionId !== mine.value?.conflictVersionId) {
-    value.conflictVersionId = mine.value?.conflictVersionId;
-    stamps.conflict = nextStamp(stamps, author);
+  for (const { group, fields } of listOverrides(mine, theirs, value as Fields, baseParentId)) {
+    Object.assign(value, fields);
+    stamps[group] = nextStamp(stamps, author);
   }
 
   const entry = { ...remote, value, stamps } as Entry;
