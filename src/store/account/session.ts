@@ -1,3 +1,5 @@
+import { weakMapMemoize } from "@reduxjs/toolkit";
+
 import type { Account } from "@/domain/account/contract";
 import { coalesce } from "@/libs/async/coalesce";
 import { onEnterFront } from "@/libs/foreground";
@@ -15,13 +17,7 @@ export interface Session extends Server {
 
 type Followers = Set<() => Promise<unknown>>;
 
-const followersByApp = new WeakMap<Services, Followers>();
-
-function followersOf(services: Services): Followers {
-  const followers = followersByApp.get(services) ?? new Set();
-  followersByApp.set(services, followers);
-  return followers;
-}
+const getFollowers = weakMapMemoize((_services: Services): Followers => new Set());
 
 /** Null when signed out, and then it loads no Firebase code. It needs no watcher, so background tasks use it too. */
 export const currentSession = (): AppThunk<Promise<Session | null>> => async (dispatch, getState) => {
@@ -37,7 +33,7 @@ export const currentSession = (): AppThunk<Promise<Session | null>> => async (di
 export const whileSignedIn =
   (start: (session: Session) => () => unknown): Watcher =>
   (dispatch, _getState, services) => {
-    const followers = followersOf(services);
+    const followers = getFollowers(services);
     let running: { uid: string; stop: () => unknown } | null = null;
 
     const catchUp = coalesce(async () => {
@@ -64,5 +60,5 @@ export const setAccount =
   (account: Account | null): AppThunk =>
   async (dispatch, _getState, services) => {
     await dispatch(changeSavedAccount(({ lastUid }) => ({ account, adFree: false, lastUid: account?.uid ?? lastUid })));
-    await Promise.all([...followersOf(services)].map((follow) => follow()));
+    await Promise.all([...getFollowers(services)].map((follow) => follow()));
   };

@@ -1,3 +1,5 @@
+import { weakMapMemoize } from "@reduxjs/toolkit";
+
 import { isNoEdit } from "@/domain/drawing/shapes";
 import { storeEdit, type DrawingEdit } from "@/libs/database/drawings";
 
@@ -55,10 +57,4 @@ class StrokeJournal {
   }
 }
 
-const journals = new WeakMap<Services, StrokeJournal>();
-
-export function getStrokeJournal(services: Services): StrokeJournal {
-  const journal = journals.get(services) ?? new StrokeJournal(services);
-  journals.set(services, journal);
-  return journal;
-}
+export const getStrokeJournal = weakMapMemoize((services: Services): StrokeJournal => new StrokeJournal(services));

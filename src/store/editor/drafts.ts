@@ -1,3 +1,4 @@
+import { weakMapMemoize } from "@reduxjs/toolkit";
 import { pick } from "es-toolkit/object";
 
 import type { Note } from "@/domain/records";
@@ -112,13 +113,7 @@ class Drafts {
   }
 }
 
-const instances = new WeakMap<Services, Drafts>();
-
-export function draftsOf(services: Services): Drafts {
-  const drafts = instances.get(services) ?? new Drafts(services);
-  instances.set(services, drafts);
-  return drafts;
-}
+export const getDrafts = weakMapMemoize((services: Services): Drafts => new Drafts(services));
 
 /** Stores what the last run left unsaved, and secures what is typed whenever the app leaves the front. */
-export const watchDrafts: Watcher = (_dispatch, _getState, services) => onLeaveFront(draftsOf(services).secure);
+export const watchDrafts: Watcher = (_dispatch, _getState, services) => onLeaveFront(getDrafts(services).secure);

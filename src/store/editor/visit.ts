@@ -7,7 +7,7 @@ import { noticeDismissed } from "../feedback/slice";
 import { keepPendingVersions } from "../history/keep";
 import type { AppThunk } from "../root";
 import { stepRecorded, timelineEntered } from "../undo/slice";
-import { draftsOf } from "./drafts";
+import { getDrafts } from "./drafts";
 import { EditorSession, type SessionView } from "./EditorSession";
 
 export interface Visit {
@@ -34,7 +34,7 @@ const closeEditorTimeline =
 export const visitNote =
   (page: PageLink, noteId: string, isNew: boolean, onView: (view: SessionView) => void): AppThunk<Visit> =>
   (dispatch, getState, services) => {
-    const drafts = draftsOf(services);
+    const drafts = getDrafts(services);
 
     async function open(): Promise<EditorSession | undefined> {
       await vacated.get(page);

@@ -12,7 +12,7 @@ import { handOverPdf } from "@/libs/print/pdf";
 import { readExport, textFile, type Export } from "@/libs/transfer/readExport";
 import { markdownFileOf, markdownFolder, printedPage, stemFor, withItsFiles } from "@/libs/transfer/writeExport";
 
-import { draftsOf } from "../editor/drafts";
+import { getDrafts } from "../editor/drafts";
 import { noticeShown } from "../feedback/slice";
 import { passLockGateFor } from "../lock/gate";
 import type { AppThunk } from "../root";
@@ -89,7 +89,7 @@ export const exportNote =
     if (!made) return false;
     const [stored] = made.notes;
     if (!stored) throw new Refusal("common.noteGone");
-    const note = { ...stored, note: { ...stored.note, ...draftsOf(services).getUnsavedText(id) } };
+    const note = { ...stored, note: { ...stored.note, ...getDrafts(services).getUnsavedText(id) } };
     const stem = stemFor(note);
 
     if (format === "text")
