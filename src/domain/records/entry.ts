@@ -51,7 +51,11 @@ export function differingGroups(type: RecordType, one: Fields, other: Fields): [
  */
 export function stamped(draft: Draft, stored: Entry | undefined, author: Author, fresh = false): Entry | null {
   const stamp = nextStamp(stored?.stamps ?? {}, author);
-  if (!draft.value) return stored?.value ? { ...draft, stamps: { [ERASED]: stamp } } : null;
+  if (!draft.value) {
+    if (!stored?.value) return null;
+    const wasLocked = stored.type === "notes" && stored.value.locked;
+    return { ...draft, stamps: wasLocked ? { [ERASED]: stamp, lock: stamp } : { [ERASED]: stamp } };
+  }
 
   const groups =
     stored?.value && !fresh

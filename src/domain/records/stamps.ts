@@ -1,7 +1,7 @@
 /** A hybrid logical clock reading, "<time in base 36>-<device id>". Later stamps sort later as plain text. */
 export type Stamp = string;
 
-/** A stamp for each group of a record. A tombstone has the single group `ERASED`. */
+/** A stamp for each group of a record. A tombstone has the group `ERASED`, and that of a locked note also has `lock`. */
 export type Stamps = Record<string, Stamp>;
 
 export const ERASED = "erased";

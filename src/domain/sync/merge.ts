@@ -53,6 +53,7 @@ interface GroupOverride {
 
 /** What a person wrote or drew, and so is never dropped. These fields lie in the group `content`. */
 const WRITING: Partial<Record<RecordType, string[]>> = { notes: ["title", "body"], drawings: ["shapes"] };
+const REMINDER_TYPES: readonly RecordType[] = ["alarms", "locationReminders"];
 
 export function differInWriting(one: Entry, other: Entry): boolean {
   const fields = WRITING[one.type] ?? [];
@@ -83,15 +84,26 @@ const isReparented = ({ entry, value, changed }: Side, baseParentId: string | nu
   changed.includes("placement") && baseParentId !== null && parentIdOf(entry.type, value) !== baseParentId;
 
 /**
- * Whether `side` wins against a concurrent tombstone. It does after a content edit, a restore from the Trash or a backup,
- * or a move away from `baseParentId`, whose deletion may have caused the tombstone. It does not after a drag or a pin.
+ * Whether `side` wins against a concurrent tombstone. It does after a content edit, a change to an active reminder,
+ * a restore from the Trash or a backup, or a move away from `baseParentId`, whose deletion may have caused the tombstone.
+ * It does not after a drag or a pin.
  */
 function outlivesDeletion(side: Side, baseParentId: string | null): boolean {
   const { entry, value, changed } = side;
   const wrote = entry.type in WRITING && (changed.includes("content") || changed.includes(PARTS));
+  const setReminder = REMINDER_TYPES.includes(entry.type) && changed.length > 0 && value?.active === true;
   const leftTrash = changed.includes("trash") && value?.deletedAt === null;
   const reparented = isReparented(side, baseParentId);
-  return wrote || leftTrash || reparented || raisedBadge(side) || changed.length === Object.keys(entry.stamps).length;
+  const changedAllGroups = changed.length === Object.keys(entry.stamps).length;
+  return wrote || setReminder || leftTrash || reparented || raisedBadge(side) || changedAllGroups;
+}
+
+/** Locks `survivor` if `tombstone` has a later `lock` stamp, which only a locked note's tombstone has. */
+function inheritLock(survivor: Entry, tombstone: Entry, author: Author): Entry {
+  if (survivor.type !== "notes" || !survivor.value || survivor.value.locked) return survivor;
+  if ((tombstone.stamps.lock ?? "") <= (survivor.stamps.lock ?? "")) return survivor;
+  const lock = nextStamp({ ...survivor.stamps, ...tombstone.stamps }, author);
+  return { ...survivor, value: { ...survivor.value, locked: true }, stamps: { ...survivor.stamps, lock } };
 }
 
 /** The exceptions to last-writer-wins, whose result is `merged`. */
@@ -140,15 +152,21 @@ function mergeGroups(mine: Side, theirs: Side, baseParentId: string | null, auth
 export function merge({ local, remote, base, baseParentId, seen }: Copies, author: Author): Merged {
   const mine = sideOf(local, base, (stamp) => hasSeen(seen, stamp));
   const theirs = sideOf(remote, base, (stamp) => stampDevice(stamp) === author.deviceId);
-  const choose = (localWins: boolean): Merged => ({ entry: localWins ? raisedAbove(local, remote, author) : remote });
 
-  if (!remote.value) return choose(local.value !== null && outlivesDeletion(mine, baseParentId));
-  if (!local.value) return choose(!outlivesDeletion(theirs, baseParentId));
-  if (declarationOf(local.type).archive) return choose(false);
+  if (!remote.value) {
+    const isRecovered = local.value !== null && outlivesDeletion(mine, baseParentId);
+    return { entry: isRecovered ? raisedAbove(inheritLock(local, remote, author), remote, author) : remote };
+  }
+  if (!local.value) {
+    const isRecovered = outlivesDeletion(theirs, baseParentId);
+    return { entry: isRecovered ? inheritLock(remote, local, author) : raisedAbove(local, remote, author) };
+  }
+  if (declarationOf(local.type).archive) return { entry: remote };
 
   // Signing in never replaces the account's passcode, and an account with none takes this device's.
   const predatesSignIn = stampTime(local.stamps.content ?? "") === BEFORE_SIGN_IN_TIME;
-  const joining = Object.keys(base).length === 0 && (predatesSignIn || theirs.changed.length > 0);
-  if (joining && remote.type === "settings" && remote.id === "passcodeHash") return choose(remote.value.value === null);
+  const joining = predatesSignIn || (Object.keys(base).length === 0 && theirs.changed.length > 0);
+  if (joining && remote.type === "settings" && remote.id === "passcodeHash")
+    return { entry: remote.value.value === null ? raisedAbove(local, remote, author) : remote };
   return mergeGroups(mine, theirs, baseParentId, author);
 }

@@ -1,4 +1,4 @@
-import { keyOf, type RecordKey, type Stamps } from "@/domain/records";
+import { ERASED, keyOf, type RecordKey, type Stamp, type Stamps } from "@/domain/records";
 
 import { runOver, selectJson, type Reader, type Transaction } from "../database";
 import type { OutgoingDocument, RecordDocument } from "./remote";
@@ -82,12 +82,15 @@ export function readWanted(reader: Reader, { unreadable }: { unreadable: boolean
   return reader.select("SELECT type, id FROM sync_wanted WHERE unreadable = ?", Number(unreadable));
 }
 
-/** The notes and boards that hold any of these records and have a change of their own waiting. */
+/** Returns the notes and boards with a queued change that are ancestors or connector endpoints of `keys`. */
 export function readQueuedHolders(reader: Reader, keys: readonly RecordKey[]): Promise<RecordKey[]> {
   return reader.select(
-    `WITH parents AS (SELECT parent_id FROM records WHERE (type, id) IN ${KEYS})
-     SELECT type, id FROM outbox WHERE type IN ('notes', 'boards')
-       AND id IN (SELECT * FROM parents UNION SELECT parent_id FROM records WHERE type = 'notes' AND id IN parents)`,
+    `WITH requested (type, id) AS ${KEYS},
+       parents AS (SELECT parent_id FROM records WHERE (type, id) IN requested),
+       connectors AS (SELECT data FROM records WHERE (type, id) IN (SELECT * FROM requested WHERE type = 'connectors'))
+     SELECT type, id FROM outbox WHERE type IN ('notes', 'boards') AND id IN (
+       SELECT * FROM parents UNION SELECT parent_id FROM records WHERE type = 'notes' AND id IN parents
+       UNION SELECT data ->> 'fromId' FROM connectors UNION SELECT data ->> 'toId' FROM connectors)`,
     JSON.stringify(pairsOf(keys))
   );
 }
@@ -101,6 +104,15 @@ export function readQueuedErasures(reader: Reader, parentIds: readonly string[])
      children AS (SELECT type, id FROM erasures WHERE parent_id IN (SELECT value FROM json_each(?)))
      SELECT type, id FROM children UNION SELECT type, id FROM erasures WHERE parent_id IN (SELECT id FROM children)`,
     JSON.stringify(parentIds)
+  );
+}
+
+/** Returns the queued tombstones of the synced connectors that were erased with one of `erasureStamps`. */
+export function readQueuedConnectorErasures(reader: Reader, erasureStamps: readonly Stamp[]): Promise<RecordKey[]> {
+  return reader.select(
+    `SELECT type, id FROM outbox CROSS JOIN sync_bases USING (type, id) CROSS JOIN records r USING (type, id)
+     WHERE type = 'connectors' AND r.stamps ->> '${ERASED}' IN (SELECT value FROM json_each(?))`,
+    JSON.stringify(erasureStamps)
   );
 }
 

@@ -2,7 +2,6 @@ import { nextStamp, type RecordKey } from "@/domain/records";
 import { BEFORE_SIGN_IN_TIME } from "@/domain/sync/merge";
 
 import { selectJson, type Reader, type Transaction } from "../database";
-import { removeFrom } from "./ledger";
 
 const OWNER = "syncOwner";
 export const LAST_SYNC = "lastSyncAt";
@@ -27,7 +26,8 @@ export async function backdatePasscode(tx: Transaction): Promise<void> {
   // A new id keeps the stamp distinct from one that this device made at an earlier sign-in.
   const content = nextStamp({}, { deviceId: tx.newId(), now: BEFORE_SIGN_IN_TIME });
   await tx.put([{ ...passcode, stamps: { content } }], { queue: true });
-  await removeFrom(tx, "sync_bases", [passcode]);
+  // The server refuses a push from revision 0, which forces a merge.
+  await tx.run("UPDATE sync_bases SET rev = 0 WHERE type = ? AND id = ?", passcode.type, passcode.id);
 }
 
 /** Hands the library to an account, which gets a copy of all that it holds. */

@@ -1,13 +1,13 @@
 import { partition } from "es-toolkit/array";
 import { isEqual } from "es-toolkit/predicate";
 
-import { isTrashed, keyOf, parentIdOf, stampDevice, type Entry } from "@/domain/records";
+import { ERASED, isTrashed, keyOf, parentIdOf, stampDevice, stamped, type Entry } from "@/domain/records";
 import { differInWriting, merge, type Merged } from "@/domain/sync/merge";
 
 import type { Transaction } from "../database";
 import { keepLosingCopy, keepVersions } from "../database/history";
 import { renewPartsStamp } from "../database/recover";
-import { readQueuedErasures, readStandings, removeFrom, wantAgain } from "./ledger";
+import { readQueuedConnectorErasures, readQueuedErasures, readStandings, removeFrom, wantAgain } from "./ledger";
 import type { RecordDocument } from "./remote";
 
 export interface Arrival {
@@ -50,15 +50,20 @@ async function holdOnToParts(tx: Transaction, ids: readonly string[]): Promise<v
   const [notes, others] = partition(retained, ({ type }) => type === "notes");
   const noteIds = notes.map(({ id }) => id);
   await renewPartsStamp(tx, noteIds);
-  await tx.apply(others, { fresh: true });
+  // With `now: 0`, a new stamp is only just above the record's own, so a later edit on another device still wins.
+  const restamped = others.flatMap((entry) => stamped(entry, entry, { ...tx.author, now: 0 }, true) ?? []);
+  await tx.put(restamped, { queue: true });
 }
 
-/** Drops the queued tombstones of the descendants of `revivedIds`, and marks those records to be fetched again. */
-async function cancelDescendantErasures(tx: Transaction, revivedIds: readonly string[]): Promise<void> {
-  if (revivedIds.length === 0) return;
-  const descendants = await readQueuedErasures(tx, revivedIds);
-  await removeFrom(tx, "outbox", descendants);
-  await wantAgain(tx, descendants);
+/** Drops the queued tombstones of the descendants and connectors of `revived`, and marks those records to be fetched again. */
+async function cancelDependentErasures(tx: Transaction, revived: readonly Settled[]): Promise<void> {
+  if (revived.length === 0) return;
+  const descendants = await readQueuedErasures(tx, idsOf(revived));
+  // A connector's tombstone has no endpoints, but it shares its stamp with the endpoint that was erased in the same commit.
+  const erasureStamps = revived.flatMap(({ local }) => local?.stamps[ERASED] ?? []);
+  const dependents = [...descendants, ...(await readQueuedConnectorErasures(tx, erasureStamps))];
+  await removeFrom(tx, "outbox", dependents);
+  await wantAgain(tx, dependents);
 }
 
 /** Stores records from the server, merged with the changes that wait here, and keeps every text that they replace. */
@@ -88,6 +93,6 @@ export async function settle(tx: Transaction, arrivals: readonly Arrival[]): Pro
   const survivors = [...deletedThere, ...deletedHere.filter(({ queued }) => queued)];
   const recovered = idsOf(survivors.filter(({ isTrashedSinceBase }) => !isTrashedSinceBase));
   await holdOnToParts(tx, idsOf(deletedThere));
-  await cancelDescendantErasures(tx, idsOf(deletedHere));
+  await cancelDependentErasures(tx, deletedHere);
   await tx.update("notes", recovered, { deletedAt: null });
 }

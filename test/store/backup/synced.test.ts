@@ -108,3 +108,21 @@ test("a backup holds the versions that another device made", async () => {
   await restoreOn(fresh, await backupOf(a), "merge");
   expect(await allOn(fresh, "versions")).toHaveLength(1);
 });
+
+test("a merge before sign-in keeps the newer alarm of a note whose previous board was erased", async () => {
+  const { server, a } = await twoDevices({
+    boards: [aBoard(), aBoard({ id: "work" })],
+    // The tombstones of "other" and its alarm make the board merge first, in any feed order.
+    notes: [aNote({ id: "n" }), aNote({ id: "other" })],
+    alarms: [anAlarm("n", { id: "alarm" }), anAlarm("other")],
+  });
+  const bytes = await backupOf(a);
+  a.clock.now += FIVE_MINUTES;
+  await change(a, (tx) => tx.update("notes", ["n"], { boardId: "work" }));
+  await change(a, (tx) => tx.update("alarms", ["alarm"], { start: "2037-02-01T09:00" }));
+  await change(a, (tx) => tx.erase("boards", ["home"]));
+  await syncAll(a);
+
+  await restoreThenSignIn(server, a, bytes, "merge");
+  expect(await a.read((reader) => reader.get("alarms", "alarm"))).toMatchObject({ start: "2037-02-01T09:00" });
+});

@@ -160,3 +160,14 @@ test("a passcode that was changed while signed in and offline replaces the accou
   await syncAll(a, b);
   expect(await b.dispatch(tryPasscode("4821"))).toMatchObject({ right: true });
 });
+
+test("a passcode that was changed between signing in again and the first sync replaces the account's", async () => {
+  const { server, a, b } = await twoDevices({ settings: [{ id: "passcodeHash", value: "account's" }] });
+  await b.dispatch(leaveAccount("keep"));
+  await b.dispatch(savePasscode("1111"));
+  await b.dispatch(setAccount({ uid: "user", address: "user@mail.test" }));
+  b.clock.now += 60_000;
+  await b.dispatch(savePasscode("4821"));
+  await syncAll(await connect(b, server), a);
+  expect(await a.dispatch(tryPasscode("4821"))).toMatchObject({ right: true });
+});

@@ -3,6 +3,8 @@ import { range } from "es-toolkit";
 import { describe, expect, test } from "vitest";
 
 import { draftOf } from "@/domain/records";
+import { openChannel } from "@/libs/sync/channel";
+import { receive } from "@/libs/sync/receive";
 import { addAttachments } from "@/store/attachments/attach";
 import { trashBoard } from "@/store/boards/actions";
 import { startDrawing } from "@/store/drawing/session";
@@ -10,10 +12,13 @@ import { setBackground } from "@/store/editor/actions";
 import { dropIfEmpty } from "@/store/editor/saveText";
 import { keepPendingVersions } from "@/store/history/keep";
 import { createLinkCard } from "@/store/links/actions";
+import { stopSyncing } from "@/store/sync/link";
 import { deleteForever, restoreFromTrash, trashNotes } from "@/store/trash/actions";
 
+import { aConnector } from "../../support/canvas";
 import { aShape } from "../../support/drawings";
 import { aBoard, aNote, anAlarm, anAttachment } from "../../support/library";
+import { aPlace } from "../../support/places";
 import { allOn, change, noteOn, syncAll, textOn, textsInHistory, twoDevices, write } from "../../support/sync/devices";
 
 const LARGE_BOARD_NOTE_COUNT = 520;
@@ -367,4 +372,90 @@ test("a board's notes are deleted with it when the deleting device had received 
 
   await syncAll(a, b);
   expect([await allOn(a, "notes"), await allOn(b, "notes")]).toEqual([[], []]);
+});
+
+describe.each(["deleter", "editor"])("after concurrent offline changes, when the %s syncs first", (first) => {
+  async function setUpOfflineDevices(records = {}) {
+    const { a: deleter, b: editor } = await twoDevices(records);
+    for (const app of [deleter, editor]) {
+      app.network.setOnline(false);
+      app.clock.now += DAY;
+    }
+    return { deleter, editor, devices: first === "deleter" ? [deleter, editor] : [editor, deleter] };
+  }
+
+  test.each([
+    ["alarms", anAlarm("n"), { start: "2037-02-01T09:00" }],
+    ["locationReminders", aPlace("n"), { radiusM: 900 }],
+  ])("an edit to one of the active %s wins against its deletion", async (type, reminder, patch) => {
+    const { deleter, editor, devices } = await setUpOfflineDevices({ [type]: [reminder] });
+    await change(deleter, (tx) => tx.erase(type, [reminder.id]));
+    await change(editor, (tx) => tx.update(type, [reminder.id], patch));
+
+    await syncAll(...devices);
+    for (const app of devices) expect(await allOn(app, type)).toEqual([{ ...reminder, ...patch }]);
+  });
+
+  test("a deleted alarm stays deleted if it was only switched off", async () => {
+    const { deleter, editor, devices } = await setUpOfflineDevices({ alarms: [anAlarm("n", { id: "alarm" })] });
+    await change(deleter, (tx) => tx.erase("alarms", ["alarm"]));
+    await change(editor, (tx) => tx.update("alarms", ["alarm"], { active: false }));
+
+    await syncAll(...devices);
+    for (const app of devices) expect(await allOn(app, "alarms")).toEqual([]);
+  });
+
+  test("a recovered note keeps the lock that the deleter set", async () => {
+    const { deleter, editor, devices } = await setUpOfflineDevices();
+    await write(editor, "safe 9137");
+    await change(deleter, (tx) => tx.update("notes", ["n"], { locked: true }));
+    await eraseNote(deleter);
+
+    await syncAll(...devices);
+    for (const app of devices) expect(await noteOn(app)).toMatchObject({ locked: true });
+  });
+
+  const connector = aConnector("n", "other", { label: "blocks" });
+  const connectedNotes = { notes: [aNote({ id: "n" }), aNote({ id: "other" })], connectors: [connector] };
+
+  test("a recovered note keeps its connector", async () => {
+    const { deleter, editor, devices } = await setUpOfflineDevices(connectedNotes);
+    await write(editor, "edited");
+    await change(deleter, (tx) => tx.erase("notes", ["n"]));
+
+    await syncAll(...devices);
+    for (const app of devices) expect(await allOn(app, "connectors")).toEqual([connector]);
+  });
+
+  test("a recovered note does not get back a connector that was removed separately", async () => {
+    const { deleter, editor, devices } = await setUpOfflineDevices(connectedNotes);
+    await write(editor, "edited");
+    await change(deleter, (tx) => tx.erase("connectors", [connector.id]));
+    deleter.clock.now += 1000;
+    await change(deleter, (tx) => tx.erase("notes", ["n"]));
+
+    await syncAll(...devices);
+    for (const app of devices) expect(await allOn(app, "connectors")).toEqual([]);
+  });
+
+  test("a recovered note does not get back a connector whose other endpoint stays deleted", async () => {
+    const { deleter, editor, devices } = await setUpOfflineDevices(connectedNotes);
+    await write(editor, "edited");
+    await change(deleter, (tx) => tx.erase("notes", ["n", "other"]));
+
+    await syncAll(...devices);
+    for (const app of devices) expect(await allOn(app, "connectors")).toEqual([]);
+  });
+});
+
+test("a recovered note keeps a connector whose tombstone arrives before the note's", async () => {
+  const connector = aConnector("n", "other");
+  const { server, a, b } = await twoDevices({ notes: [aNote({ id: "n" }), aNote({ id: "other" })], connectors: [connector] });
+  b.dispatch(stopSyncing());
+  await write(b, "edited");
+  await eraseNote(a);
+  await syncAll(a);
+
+  await receive(openChannel({ ...b.services, uid: "user", remote: server.remote }), server.documents("connectors"));
+  expect(await allOn(b, "connectors")).toEqual([connector]);
 });
