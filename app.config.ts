@@ -35,7 +35,9 @@ const config: ExpoConfig = {
     },
     permissions: ["USE_EXACT_ALARM", "SCHEDULE_EXACT_ALARM"],
     // Libraries declare these for features that Corkbell does not use.
-    blockedPermissions: ["SYSTEM_ALERT_WINDOW", "READ_MEDIA_IMAGES"].map((name) => `android.permission.${name}`),
+    blockedPermissions: ["SYSTEM_ALERT_WINDOW", "READ_MEDIA_IMAGES", "ACCESS_WIFI_STATE"].map(
+      (name) => `android.permission.${name}`
+    ),
   },
   web: { output: "single", favicon: asset("splash") },
   plugins: [

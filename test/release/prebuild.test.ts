@@ -1,7 +1,10 @@
+import { difference, uniq } from "es-toolkit";
 import { execFileSync } from "node:child_process";
-import { cpSync, mkdirSync, readFileSync, rmSync } from "node:fs";
+import { cpSync, existsSync, mkdirSync, readFileSync, rmSync } from "node:fs";
 import path from "node:path";
 import { beforeAll, expect, test } from "vitest";
+
+import { packages } from "../../package-lock.json";
 
 // Inside the checkout, so that the copy finds the installed packages.
 const PROJECT = path.resolve(".build/prebuild");
@@ -16,6 +19,12 @@ const expo = (args, env) =>
     stdio: "pipe",
   });
 
+/** Returns the manifests of the installed packages, which Gradle merges into the app's. */
+function readLibraryManifests() {
+  const manifestPaths = Object.keys(packages).map((directory) => path.join(directory, "android/src/main/AndroidManifest.xml"));
+  return manifestPaths.filter(existsSync).map((manifestPath) => readFileSync(manifestPath, "utf8"));
+}
+
 beforeAll(() => {
   rmSync(PROJECT, { recursive: true, force: true });
   mkdirSync(PROJECT, { recursive: true });
@@ -27,14 +36,22 @@ beforeAll(() => {
 
 test("Android asks for what the code needs and nothing else", () => {
   const manifest = read("android/app/src/main/AndroidManifest.xml");
-  expect(all(manifest, /<uses-permission android:name="android\.permission\.(\w+)"(?![^>]*"remove")/g)).toEqual([
+  const declared = all([manifest, ...readLibraryManifests()].join(), /<uses-permission[^>]*"android\.permission\.(\w+)"/g);
+  const blocked = all(manifest, /"android\.permission\.(\w+)"[^>]*"remove"/g);
+  expect(difference(uniq(declared), blocked)).toEqual([
     "ACCESS_BACKGROUND_LOCATION",
     "ACCESS_COARSE_LOCATION",
     "ACCESS_FINE_LOCATION",
+    "ACCESS_NETWORK_STATE",
+    "CAMERA",
+    // expo-screen-capture registers its screenshot callback at launch.
+    "DETECT_SCREEN_CAPTURE",
     "INTERNET",
     "MODIFY_AUDIO_SETTINGS",
+    "POST_NOTIFICATIONS",
     "READ_CALENDAR",
     "READ_EXTERNAL_STORAGE",
+    "RECEIVE_BOOT_COMPLETED",
     "RECORD_AUDIO",
     "SCHEDULE_EXACT_ALARM",
     "USE_BIOMETRIC",
@@ -71,8 +88,8 @@ test("iOS explains each permission in Corkbell's own words, and has its backgrou
 
   const [modes] = all(info, /UIBackgroundModes<\/key>\s*<array>(.*?)<\/array>/gs);
   expect(all(modes, /<string>(\w+)/g)).toEqual(["fetch", "location", "processing"]);
-  const shared = all(read("ios/expo-sharing-extension/Info.plist"), /NSExtensionActivationSupports(Text|WebURL|Image|File)/g);
-  expect(shared).toEqual(["File", "Image", "Text", "WebURL"]);
+  const shared = all(read("ios/expo-sharing-extension/Info.plist"), /NSExtensionActivationSupports(\w+?)(?:WithMaxCount)?</g);
+  expect(shared).toEqual(["File", "Image", "Movie", "Text", "WebURL"]);
 });
 
 test("a development build installs beside the release", () => {
