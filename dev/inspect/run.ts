@@ -5,6 +5,8 @@ import path from "node:path";
 
 import { explain } from "@/libs/i18n";
 
+import { InputError } from "./inputError";
+
 const KINDS = readdirSync(path.join(__dirname, "kinds")).map((file) => path.parse(file).name);
 
 function refuse(message: string): void {
@@ -21,4 +23,4 @@ async function main([kind = "", name]: string[]): Promise<void> {
   console.log(JSON.stringify(await inspect(file), null, 2));
 }
 
-main(process.argv.slice(2)).catch((error: unknown) => refuse(explain(error)));
+main(process.argv.slice(2)).catch((error: unknown) => refuse(error instanceof InputError ? error.message : explain(error)));

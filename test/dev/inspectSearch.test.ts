@@ -27,5 +27,5 @@ test("inspect search gives the titles found, best first", async () => {
 });
 
 test.each(["", "{", "[]", '{"query":1,"notes":[]}'])("inspect search refuses %j", async (text) => {
-  await expect(inspectText(text)).rejects.toThrow("search.notASearch");
+  await expect(inspectText(text)).rejects.toThrow("does not hold a query");
 });

@@ -8,7 +8,8 @@ import { slotsOf } from "@/domain/alarms/series";
 import { instantOf } from "@/domain/alarms/wall";
 import { wholeBetween } from "@/domain/records/declare";
 import { scheduleFields } from "@/domain/records/types/alarm";
-import { Refusal } from "@/domain/refusal";
+
+import { InputError } from "../inputError";
 
 const Request = v.pipe(
   v.string(),
@@ -27,7 +28,7 @@ export async function inspect(file: string): Promise<{ slots: number; occurrence
   const parsed = v.safeParse(Request, legacyHookDecode(await readFile(file), "utf-8"), { abortEarly: true });
   if (!parsed.success) {
     const [issue] = parsed.issues;
-    throw new Refusal("alarms.refusals.unreadable", { cause: [v.getDotPath(issue), issue.message].filter(Boolean).join(": ") });
+    throw new InputError(["That is not an alarm", v.getDotPath(issue), issue.message].filter(Boolean).join(": "));
   }
   const alarm = parsed.output;
   refuseFaults(faultsOf(alarm));

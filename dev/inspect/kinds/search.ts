@@ -3,13 +3,13 @@ import * as v from "valibot";
 
 import { bodyFromText } from "@/domain/body/document";
 import { newNote } from "@/domain/notes/newNote";
-import { Refusal } from "@/domain/refusal";
 import { termsOf } from "@/domain/search/fold";
 import type { Transaction } from "@/libs/database";
 import { findNotes } from "@/libs/database/search";
 import { tagNotes } from "@/libs/database/tags";
 
 import { emptyLibrary } from "../emptyLibrary";
+import { InputError } from "../inputError";
 
 const words = v.nullish(v.string(), "");
 const flag = v.nullish(v.boolean(), false);
@@ -43,7 +43,7 @@ async function save(tx: Transaction, given: v.InferOutput<typeof notes>): Promis
 /** Saves the file's notes in a library of their own, and gives the titles that its query finds there, best first. */
 export async function inspect(file: string): Promise<string[]> {
   const parsed = v.safeParse(schema, new TextDecoder().decode(await readFile(file)));
-  if (!parsed.success) throw new Refusal("search.notASearch", { problem: v.summarize(parsed.issues) });
+  if (!parsed.success) throw new InputError(`That file does not hold a query and its notes.\n${v.summarize(parsed.issues)}`);
 
   const library = await emptyLibrary();
   await library.write("import", (tx) => save(tx, parsed.output.notes));

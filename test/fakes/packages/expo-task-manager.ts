@@ -4,8 +4,6 @@ const executors = new Map();
 export const registeredTasks = new Map();
 
 export const defineTask = (name, executor) => void executors.set(name, executor);
-export const isTaskDefined = (name) => executors.has(name);
-export const isTaskRegisteredAsync = async (name) => registeredTasks.has(name);
 export const getTaskOptionsAsync = async (name) => structuredClone(registeredTasks.get(name) ?? null);
 
 /** The system wakes the app for a task. */
