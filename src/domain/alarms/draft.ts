@@ -1,8 +1,8 @@
 import { millisecondsInHour } from "date-fns/constants";
 import { uniq } from "es-toolkit/array";
 
+import { LIMITS } from "../limits";
 import type { Alarm } from "../records";
-import { MAX_EVERY } from "../records/types/alarm";
 import { Refusal } from "../refusal";
 import { upcoming } from "./occurrences";
 import type { Schedule } from "./series";
@@ -50,8 +50,8 @@ export function faultsOf(schedule: Schedule, now?: number): Faults {
   const faults: Faults = {};
   if (repeat !== "none") {
     if (repeat === "weekly" && weekdays.length === 0) faults.weekdays = new Refusal("alarms.refusals.noWeekday");
-    if (!Number.isInteger(every) || every < 1 || every > MAX_EVERY) {
-      faults.every = new Refusal("alarms.refusals.every", { max: MAX_EVERY });
+    if (!Number.isInteger(every) || every < 1 || every > LIMITS.repeatInterval) {
+      faults.every = new Refusal("alarms.refusals.every", { max: LIMITS.repeatInterval });
     }
     if (end !== null && end < start.slice(0, 10)) faults.end = new Refusal("alarms.refusals.endBeforeStart");
   }

@@ -1,3 +1,4 @@
+import { LIMITS } from "@/domain/limits";
 import { checkedName } from "@/domain/names";
 import type { Attachment } from "@/domain/records";
 import type { LocalFile } from "@/libs/files/file";
@@ -7,8 +8,6 @@ import { t } from "@/libs/i18n";
 
 import { commit } from "../commit";
 import type { AppThunk } from "../root";
-
-const LONGEST_NAME = 255;
 
 export const attachmentFile =
   (attachment: Attachment): AppThunk<Promise<LocalFile>> =>
@@ -26,7 +25,7 @@ export const shareAttachment =
     handOverFile(await dispatch(attachmentFile(attachment)));
 
 export const renameAttachment = (id: string, typed: string): AppThunk =>
-  commit((tx) => tx.update("attachments", [id], { name: checkedName(typed, LONGEST_NAME) }));
+  commit((tx) => tx.update("attachments", [id], { name: checkedName(typed, LIMITS.attachmentNameLength) }));
 
 export const removeAttachment = ({ id, name }: Attachment): AppThunk =>
   commit((tx) => tx.erase("attachments", [id]), { notice: t("media.removed", { name }) });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { SPACE } from "@/constants/theme";
 import type { Cadence } from "@/domain/alarms/series";
-import { MAX_EVERY } from "@/domain/records/types/alarm";
+import { LIMITS } from "@/domain/limits";
 import { t } from "@/libs/i18n";
 
 import { Field } from "../../ui/Field";
@@ -24,7 +24,7 @@ export function EveryField({ cadence, every, onChange }: Props): ReactElement {
         selectTextOnFocus
         label={t("alarms.sheet.every")}
         inputMode="numeric"
-        maxLength={String(MAX_EVERY).length}
+        maxLength={String(LIMITS.repeatInterval).length}
         value={typed}
         onChangeText={(text) => {
           setTyped(text);

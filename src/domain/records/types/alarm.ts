@@ -1,10 +1,10 @@
 import * as v from "valibot";
 
 import { parseWall, wallText } from "../../alarms/wall";
+import { LIMITS } from "../../limits";
 import { declareRecord, id, instant, wholeBetween, type Declared } from "../declare";
 
 export const REPEATS = ["none", "daily", "weekly", "monthly", "yearly"] as const;
-export const MAX_EVERY = 999;
 
 /** The ISO patterns alone let 31 February through. */
 const onTheCalendar = v.check(
@@ -16,7 +16,7 @@ export const scheduleFields = {
   /** Wall-clock date and time, "2027-01-31T09:00", wherever the device is. Nothing rings before it. */
   start: v.pipe(v.string(), v.isoDateTime(), v.includes("T", 'Expected "T" between the date and the time'), onTheCalendar),
   repeat: v.picklist(REPEATS),
-  every: wholeBetween(1, MAX_EVERY),
+  every: wholeBetween(1, LIMITS.repeatInterval),
   /** 0 is Sunday. */
   weekdays: v.array(wholeBetween(0, 6)),
   /** The last day that may ring. */
