@@ -1,6 +1,7 @@
 import { serve } from "../../../bin/serve.cjs";
 import { test as base, expect, newAddress, openAccount, signIn, signOut } from "../support/account";
 import { button, field } from "../support/app";
+import { findSeriousViolations } from "../support/axe";
 
 /** The functions accept passkeys only from the origin that scripts/lib/emulators.mjs gives them. */
 const test = base.extend({
@@ -54,6 +55,8 @@ test("a passkey signs in once per challenge, only on its own site, until it is r
   expect((await repeated.json()).error.details.reason).toBe("passkeyRefused");
 
   await removal.click();
+  await expect(button(page, "Remove")).toBeVisible();
+  await expect.poll(() => findSeriousViolations(page)).toEqual([]);
   await button(page, "Remove").click();
   await expect(page.getByRole("dialog")).toHaveCount(0);
   await page.goto("/");

@@ -45,6 +45,20 @@ export function defineTourTests(test, tours) {
     });
 
     test.describe(() => {
+      test.use({ viewport: { width: 1440, height: 900 } });
+
+      test(`${tour.name}: the wide layout is accessible`, async ({ page, baseURL }) => {
+        await runTour(tour, createUser(page, { input: "keyboard" }), {
+          origin: baseURL,
+          async onOpen({ name }) {
+            await expectNoFaults(`${name}, axe-core`, () => findAxeViolations(page));
+            await expectNoFaults(`${name}, keyboard`, () => findFocusFaults(page));
+          },
+        });
+      });
+    });
+
+    test.describe(() => {
       test.use({ viewport: { width: 320, height: 568 }, locale: NON_LATIN_LOCALE });
 
       test(`${tour.name}: a longer language replaces all text and fits 320 points`, async ({ page, context, baseURL }) => {
