@@ -3,6 +3,7 @@ import path from "node:path";
 import { gzipSync } from "node:zlib";
 import { onTestFinished } from "vitest";
 
+import { renewPartsStamp } from "@/libs/database/recover";
 import { completeHistory } from "@/store/history/actions";
 import { savePasscode } from "@/store/lock/passcode";
 import { stopSyncing } from "@/store/sync/link";
@@ -22,14 +23,18 @@ import { readDocuments } from "./documents";
 
 const RECORDS = {
   settings: [{ id: "theme", value: "night" }],
-  boards: [aBoard(), aBoard({ id: "old", name: "Łódź 2026", order: 2, deletedAt: Date.UTC(2027, 0, 6) })],
+  boards: [
+    aBoard(),
+    aBoard({ id: "old", name: "Łódź 2026", order: 2, deletedAt: Date.UTC(2027, 0, 6) }),
+    aBoard({ id: "erasedBoard" }),
+  ],
   notes: [
     aNote({ id: "n", title: "Shopping", text: "oat milk", pinned: true }),
     aNote({ id: "list", title: "旅行 🧳", body: checklist("x passport", "تذاكر"), x: 300, bgValue: "mint" }),
     aNote({ id: "safe", title: "Safe", text: "9137", locked: true, y: 300 }),
     aNote({ id: "long", boardId: "old", title: "Larger than a document", text: "word ".repeat(70_000) }),
     aNote({ id: "trashed", title: "Trashed", deletedAt: Date.UTC(2027, 0, 6) }),
-    aNote({ id: "erased" }),
+    aNote({ id: "erased", boardId: "erasedBoard", locked: true }),
   ],
   ...tagRecords({ food: ["n"] }),
   alarms: [anAlarm("n", { repeat: "weekly", weekdays: [1, 3] })],
@@ -56,7 +61,8 @@ export async function writeReleaseFixtures(version) {
   await attach(app, PDF);
   await write(app, "oat milk and eggs");
   await app.dispatch(completeHistory("n"));
-  await change(app, (tx) => tx.erase("notes", ["erased"]));
+  await change(app, (tx) => renewPartsStamp(tx, ["n"]));
+  await change(app, (tx) => tx.erase("boards", ["erasedBoard"]));
   await syncAll(app);
 
   const files = {
