@@ -1,7 +1,7 @@
 import { isEqual } from "es-toolkit/predicate";
 
 import { declarationOf, type Fields, type RecordOf, type RecordType } from "./registry";
-import { ERASED, nextStamp, type Author, type Stamps } from "./stamps";
+import { ERASED, ERASED_LOCKED, nextStamp, type Author, type Stamps } from "./stamps";
 
 export interface RecordKey {
   type: RecordType;
@@ -54,7 +54,7 @@ export function stamped(draft: Draft, stored: Entry | undefined, author: Author,
   if (!draft.value) {
     if (!stored?.value) return null;
     const wasLocked = stored.type === "notes" && stored.value.locked;
-    return { ...draft, stamps: wasLocked ? { [ERASED]: stamp, lock: stamp } : { [ERASED]: stamp } };
+    return { ...draft, stamps: wasLocked ? { [ERASED]: stamp, [ERASED_LOCKED]: stamp } : { [ERASED]: stamp } };
   }
 
   const groups =

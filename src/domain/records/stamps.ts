@@ -1,10 +1,11 @@
 /** A hybrid logical clock reading, "<time in base 36>-<device id>". Later stamps sort later as plain text. */
 export type Stamp = string;
 
-/** A stamp for each group of a record. A tombstone has the group `ERASED`, and that of a locked note also has `lock`. */
+/** A stamp for each group of a record. A tombstone has the group `ERASED`, and that of a locked note also has `ERASED_LOCKED`. */
 export type Stamps = Record<string, Stamp>;
 
 export const ERASED = "erased";
+export const ERASED_LOCKED = "erasedLocked";
 
 /** An optional stamp of a note, with no fields: when content outside its text was last added to it. */
 export const PARTS = "parts";

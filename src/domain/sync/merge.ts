@@ -4,6 +4,7 @@ import { isEqual } from "es-toolkit/predicate";
 import { isBlank } from "../notes/blank";
 import {
   declarationOf,
+  ERASED_LOCKED,
   isTrashed,
   nextStamp,
   parentIdOf,
@@ -98,10 +99,10 @@ function outlivesDeletion(side: Side, baseParentId: string | null): boolean {
   return wrote || setReminder || leftTrash || reparented || raisedBadge(side) || changedAllGroups;
 }
 
-/** Locks `survivor` if `tombstone` has a later `lock` stamp, which only a locked note's tombstone has. */
+/** Locks `survivor` if `tombstone` is that of a locked note, and is later than the survivor's `lock` stamp. */
 function inheritLock(survivor: Entry, tombstone: Entry, author: Author): Entry {
   if (survivor.type !== "notes" || !survivor.value || survivor.value.locked) return survivor;
-  if ((tombstone.stamps.lock ?? "") <= (survivor.stamps.lock ?? "")) return survivor;
+  if ((tombstone.stamps[ERASED_LOCKED] ?? "") <= (survivor.stamps.lock ?? "")) return survivor;
   const lock = nextStamp({ ...survivor.stamps, ...tombstone.stamps }, author);
   return { ...survivor, value: { ...survivor.value, locked: true }, stamps: { ...survivor.stamps, lock } };
 }

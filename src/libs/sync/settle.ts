@@ -1,7 +1,8 @@
 import { partition } from "es-toolkit/array";
+import { mapValues } from "es-toolkit/object";
 import { isEqual } from "es-toolkit/predicate";
 
-import { ERASED, isTrashed, keyOf, parentIdOf, stampDevice, stamped, type Entry } from "@/domain/records";
+import { ERASED, isTrashed, keyOf, nextStamp, parentIdOf, stampDevice, type Entry } from "@/domain/records";
 import { differInWriting, merge, type Merged } from "@/domain/sync/merge";
 
 import type { Transaction } from "../database";
@@ -42,6 +43,15 @@ async function decide(tx: Transaction, arrivals: readonly Arrival[]): Promise<Se
   });
 }
 
+/** Sets all stamps of `entry` to 1 ms after its latest, so that it wins against a tombstone but not against a later edit. */
+function incrementStamps(tx: Transaction, entry: Entry): Entry {
+  const hasOwnStamp = Object.values(entry.stamps).some((stamp) => stampDevice(stamp) === tx.author.deviceId);
+  // A copy from a backup can predate stamps of this device that the server has seen, so it needs an unseen device id.
+  const deviceId = hasOwnStamp ? tx.author.deviceId : tx.newId();
+  const stamp = nextStamp(entry.stamps, { deviceId, now: 0 });
+  return { ...entry, stamps: mapValues(entry.stamps, () => stamp) };
+}
+
 /** A record that outlives a deletion from elsewhere keeps what it holds here as a fresh change, but for what is in the Trash. */
 async function holdOnToParts(tx: Transaction, ids: readonly string[]): Promise<void> {
   const held = await tx.entries(await tx.dependents(ids));
@@ -50,8 +60,7 @@ async function holdOnToParts(tx: Transaction, ids: readonly string[]): Promise<v
   const [notes, others] = partition(retained, ({ type }) => type === "notes");
   const noteIds = notes.map(({ id }) => id);
   await renewPartsStamp(tx, noteIds);
-  // With `now: 0`, a new stamp is only just above the record's own, so a later edit on another device still wins.
-  const restamped = others.flatMap((entry) => stamped(entry, entry, { ...tx.author, now: 0 }, true) ?? []);
+  const restamped = others.map((entry) => incrementStamps(tx, entry));
   await tx.put(restamped, { queue: true });
 }
 
@@ -60,7 +69,8 @@ async function cancelDependentErasures(tx: Transaction, revived: readonly Settle
   if (revived.length === 0) return;
   const descendants = await readQueuedErasures(tx, idsOf(revived));
   // A connector's tombstone has no endpoints, but it shares its stamp with the endpoint that was erased in the same commit.
-  const erasureStamps = revived.flatMap(({ local }) => local?.stamps[ERASED] ?? []);
+  const endpoints = revived.filter(({ entry }) => entry.type === "notes" || entry.type === "frames");
+  const erasureStamps = endpoints.flatMap(({ local }) => local?.stamps[ERASED] ?? []);
   const dependents = [...descendants, ...(await readQueuedConnectorErasures(tx, erasureStamps))];
   await removeFrom(tx, "outbox", dependents);
   await wantAgain(tx, dependents);

@@ -1,5 +1,6 @@
 import { describe, expect, test } from "vitest";
 
+import { leaveAccount } from "@/store/sync/account";
 import { deleteForever, trashNotes } from "@/store/trash/actions";
 
 import { aBoard, anAlarm, aNote } from "../../support/library";
@@ -125,4 +126,18 @@ test("a merge before sign-in keeps the newer alarm of a note whose previous boar
 
   await restoreThenSignIn(server, a, bytes, "merge");
   expect(await a.read((reader) => reader.get("alarms", "alarm"))).toMatchObject({ start: "2037-02-01T09:00" });
+});
+
+test("a merge before sign-in on the device that erased the note restores its alarm", async () => {
+  const { server, a, b } = await twoDevices({ alarms: [anAlarm("n")] });
+  const bytes = await backupOf(b);
+  b.clock.now += FIVE_MINUTES;
+  await change(b, (tx) => tx.erase("notes", ["n"]));
+  await syncAll(b, a);
+  await b.dispatch(leaveAccount("remove"));
+  b.clock.now += FIVE_MINUTES;
+
+  await restoreOn(b, bytes, "merge");
+  await syncAll(await connect(b, server), a);
+  for (const app of [a, b]) expect(await allOn(app, "alarms")).toHaveLength(1);
 });
